@@ -1,0 +1,30 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" tools:node="remove"/>
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove"/>
+</manifest>
+`;
+
+/**
+ * Removes the network permissions from Android release builds. `android.blockedPermissions` would
+ * also remove them from debug builds, which load their bundle from Metro.
+ */
+const withReleaseManifest: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const outputDirectory = path.join(
+        modConfig.modRequest.platformProjectRoot,
+        'app/src/release',
+      );
+      await mkdir(outputDirectory, { recursive: true });
+      await writeFile(path.join(outputDirectory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      return modConfig;
+    },
+  ]);
+
+export default withReleaseManifest;
