@@ -37,6 +37,11 @@ export type SessionKey = Pick<Session, 'date' | 'id'>;
 
 export type SessionDetails = Pick<Session, 'subjectName' | 'label' | 'targetMin' | 'startTime'>;
 
+export type SessionEdit = SessionKey & { now: number };
+
+/** `subjectId` is used only if `details.subjectName` is a new subject. */
+export type DetailsEdit = SessionEdit & { details: SessionDetails; subjectId: string };
+
 export type SessionResult = Pick<DoneSession, 'actualSec' | 'emoticon'>;
 
 export interface TemplateDetails extends SessionDetails {

@@ -1,0 +1,33 @@
+import type { SessionEdit, SessionKey, SessionResult, StudyState } from '../types/state';
+import { toDateKey } from '../utils/dates';
+import { appendSession, isDayFull, updateDay, updateSession } from './dayRecords';
+import { completeSession, hasRecordedTime, resetSession } from './session';
+import { listProjectedSessions } from './sessionGeneration';
+
+/** Stores the projected session `key`, if there is one and its date is not full. */
+function storeProjectedSession(study: StudyState, key: SessionKey, now: number): StudyState {
+  const projectedSessions = listProjectedSessions(study, key.date, toDateKey(now));
+  const session = projectedSessions.find(({ id }) => id === key.id);
+  if (!session) return study;
+  return updateDay(study, key.date, (day) => (isDayFull(day) ? day : appendSession(day, session)));
+}
+
+/** Ignores a result of 0 seconds, a skipped session, and a pending session on a future date. */
+export function saveResult(
+  study: StudyState,
+  edit: SessionEdit & { result: SessionResult },
+): StudyState {
+  const { result, now } = edit;
+  if (result.actualSec === 0) return study;
+  return updateSession(storeProjectedSession(study, edit, now), edit, (session) => {
+    const isDue = session.status === 'pending' && session.date <= toDateKey(now);
+    return isDue || hasRecordedTime(session) ? completeSession(session, result) : session;
+  });
+}
+
+/** Discards a run or a result, which returns the session to pending. */
+export function clearRecordedTime(study: StudyState, edit: SessionEdit): StudyState {
+  return updateSession(study, edit, (session) =>
+    hasRecordedTime(session) ? resetSession(session) : session,
+  );
+}
