@@ -1,0 +1,58 @@
+import isEqual from 'lodash/isEqual';
+import { INITIAL_STATE } from '../../domain/initialState';
+import type { KeyValueStorage } from '../../types/services';
+import type { PersistedState } from '../../types/state';
+import type { StorageSnapshot } from './readSnapshot';
+import { getPartitionKey, ROOT_KEY, type RootRow, SCHEMA_VERSION } from './storageFormat';
+import { removeRowsExcept } from './storageRows';
+
+export const PERSISTED_KEYS = ['study', 'settings', 'scheduledAlerts'] as const;
+
+function isSameState(first: PersistedState, second: PersistedState): boolean {
+  return PERSISTED_KEYS.every((key) => first[key] === second[key]);
+}
+
+/**
+ * Returns a function that stores a state atomically. Changed months go to new rows, and replacing
+ * the root row commits them, so an interruption leaves either the old state or the new one.
+ * Calls must not overlap.
+ */
+export function createStateWriter(
+  storage: KeyValueStorage,
+  loadedSnapshot: StorageSnapshot,
+): (state: PersistedState) => Promise<void> {
+  let committed = loadedSnapshot;
+  let revision = loadedSnapshot.revision;
+
+  async function commitState(state: PersistedState): Promise<void> {
+    // A rejected write may still have reached the disk, so no attempt reuses a revision.
+    revision += 1;
+    const { months, ...unpartitioned } = state.study;
+    const partitionKeys: RootRow['partitionKeys'] = {};
+    for (const [month, partition] of Object.entries(months)) {
+      let key = committed.partitionKeys[month];
+      if (key === undefined || partition !== committed.state.study.months[month]) {
+        key = getPartitionKey(month, revision);
+        await storage.setItem(key, JSON.stringify(partition));
+      }
+      partitionKeys[month] = key;
+    }
+
+    const root: RootRow = {
+      schemaVersion: SCHEMA_VERSION,
+      revision,
+      partitionKeys,
+      ...unpartitioned,
+      settings: state.settings,
+      scheduledAlerts: state.scheduledAlerts,
+    };
+    if (isEqual(state, INITIAL_STATE)) await storage.removeItem(ROOT_KEY);
+    else await storage.setItem(ROOT_KEY, JSON.stringify(root));
+    committed = { state, partitionKeys, revision };
+  }
+
+  return async (state) => {
+    if (!isSameState(state, committed.state)) await commitState(state);
+    await removeRowsExcept(storage, [ROOT_KEY, ...Object.values(committed.partitionKeys)]);
+  };
+}
