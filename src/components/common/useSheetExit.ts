@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+export const SHEET_EXIT_MS = 180;
+
+export interface SheetExit {
+  isClosing: boolean;
+  close: () => void;
+  /** Closes the sheet, then runs `action`, such as navigation. */
+  closeThen: (action: () => void) => void;
+}
+
+/** Delays `onClose`, which unmounts the sheet, until its exit animation has ended. */
+export function useSheetExit(onClose: () => void): SheetExit {
+  const [isClosing, setIsClosing] = useState(false);
+
+  function closeThen(action?: () => void): void {
+    if (isClosing) return;
+    setIsClosing(true);
+    setTimeout(() => {
+      onClose();
+      action?.();
+    }, SHEET_EXIT_MS);
+  }
+
+  return { isClosing, close: () => closeThen(), closeThen };
+}
