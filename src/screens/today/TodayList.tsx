@@ -1,0 +1,97 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ScrollArea } from '../../components/common/ScrollArea';
+import { SectionHeader } from '../../components/common/SectionHeader';
+import { SortableList, type SortHandleProps } from '../../components/common/SortableList';
+import { DaySummaryCard } from '../../components/session/DaySummaryCard';
+import { SessionRow } from '../../components/session/SessionRow';
+import { StampIllustration } from '../../components/stamps/StampIllustration';
+import { summarizeDay } from '../../domain/statistics';
+import { formatDate } from '../../i18n/formatters';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectOpenRunsOfOtherDates, selectStreaks } from '../../store/selectors';
+import { sessionsReordered } from '../../store/studySlice';
+import type { Session } from '../../types/entities';
+import type { DateKey } from '../../utils/dates';
+
+interface TodayListProps {
+  today: DateKey;
+  sessions: Session[];
+  emptyActions: ReactElement;
+  onOpen: (session: Session) => void;
+  onStart: (session: Session) => void;
+  onShare: (session: Session) => void;
+}
+
+export function TodayList({
+  today,
+  sessions,
+  emptyActions,
+  onOpen,
+  onStart,
+  onShare,
+}: TodayListProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const streaks = useAppSelector(selectStreaks);
+  const openRuns = useAppSelector(selectOpenRunsOfOtherDates);
+
+  function renderSession(session: Session, sortHandle?: SortHandleProps): ReactElement {
+    return (
+      <SessionRow
+        session={session}
+        today={today}
+        sortHandle={sortHandle}
+        onOpen={() => onOpen(session)}
+        onStart={() => onStart(session)}
+        onShare={() => onShare(session)}
+      />
+    );
+  }
+
+  const openRunSections = openRuns.map((run) => (
+    <Fragment key={run.id}>
+      <SectionHeader
+        title={t('today.openRun', { date: formatDate(t, run.date, { format: 'medium', today }) })}
+      />
+      {renderSession(run)}
+    </Fragment>
+  ));
+
+  if (sessions.length === 0) {
+    return (
+      <ScrollArea>
+        {openRunSections}
+        <EmptyState
+          illustration={<StampIllustration />}
+          title={t('today.emptyTitle')}
+          body={t(streaks.best === 0 ? 'today.emptyBody' : 'today.emptyBodyWithHistory')}
+        >
+          {emptyActions}
+        </EmptyState>
+      </ScrollArea>
+    );
+  }
+
+  return (
+    <SortableList
+      items={sessions}
+      renderItem={renderSession}
+      onReorder={(orderedIds) => dispatch(sessionsReordered({ date: today, orderedIds }))}
+      header={
+        <>
+          <DaySummaryCard
+            todaySummary={summarizeDay(today, sessions)}
+            streakDayCount={streaks.current}
+          />
+          {openRunSections}
+          <SectionHeader
+            title={t('today.sessions')}
+            detail={sessions.length > 1 ? t('today.reorderHint') : undefined}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { IconButton } from '../../components/common/IconButton';
+import { InlineNote } from '../../components/common/InlineNote';
+import { AddSessionChoices } from '../../components/session/AddSessionChoices';
+import { getSessionKey } from '../../domain/session';
+import { useShare } from '../../hooks/useShare';
+import { useSheetState } from '../../hooks/useSheetState';
+import { formatDate } from '../../i18n/formatters';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectActiveRun, selectToday, selectUnskippedSessions } from '../../store/selectors';
+import { timerStarted } from '../../store/studySlice';
+import type { Session } from '../../types/entities';
+import type { TabScreenProps } from '../../types/navigation';
+import { getWeekday } from '../../utils/dates';
+import { AddSessionSheet, type AddSessionStep } from '../shared/AddSessionSheet';
+import { ScreenLayout } from '../shared/ScreenLayout';
+import { TodayList } from './TodayList';
+
+export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const sessions = useAppSelector((state) => selectUnskippedSessions(state, today));
+  const hasActiveRun = useAppSelector((state) => selectActiveRun(state) !== undefined);
+  const { shareSession, shareDay, shareError } = useShare();
+  const [addStep, setAddStep] = useSheetState<AddSessionStep>();
+
+  function openTemplateForm(): void {
+    navigation.navigate('TemplateForm', { weekday: getWeekday(today) });
+  }
+
+  function startSession(session: Session): void {
+    if (!hasActiveRun) dispatch(timerStarted(session));
+    navigation.navigate('Timer', { ...getSessionKey(session), hasRunConflict: hasActiveRun });
+  }
+
+  const actions = sessions.length > 0 && (
+    <>
+      <IconButton
+        icon="share-social-outline"
+        accessibilityLabel={t('sharing.today')}
+        onPress={() => shareDay(today, sessions)}
+      />
+      <Button
+        label={t('actions.add')}
+        icon="add"
+        size="pill"
+        onPress={() => setAddStep('choice')}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      hasTabBar
+      title={t('tabs.Today')}
+      subtitle={formatDate(t, today, { format: 'long', today })}
+      actions={actions}
+      footer={shareError !== null && <InlineNote message={shareError} />}
+    >
+      <TodayList
+        today={today}
+        sessions={sessions}
+        emptyActions={
+          <AddSessionChoices
+            onAddTemplate={openTemplateForm}
+            onAddOneOff={() => setAddStep('form')}
+          />
+        }
+        onOpen={(session) => navigation.navigate('Timer', getSessionKey(session))}
+        onStart={startSession}
+        onShare={shareSession}
+      />
+      {addStep !== null && (
+        <AddSessionSheet
+          today={today}
+          initialStep={addStep}
+          onAddTemplate={openTemplateForm}
+          onClose={() => setAddStep(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

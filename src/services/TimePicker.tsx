@@ -1,0 +1,67 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Button } from '../components/common/Button';
+import { spacing } from '../theme/tokens';
+import type { TimePickerProps } from '../types/services';
+import { type TimeOfDay, toTimeOfDay, toTimestamp } from '../utils/dates';
+
+/** The pickers take a Date. This one has no daylight-saving transition, so every time exists. */
+const REFERENCE_DATE = '2026-01-15';
+
+function toPickerDate(time: TimeOfDay): Date {
+  return new Date(toTimestamp(REFERENCE_DATE, time));
+}
+
+/** Opens the dialog once: the declarative component would reset it on every render. */
+function AndroidTimePicker({ value, onChange, onClose }: TimePickerProps): null {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      is24Hour: true,
+      value: toPickerDate(value),
+      onValueChange: (_event, date) => {
+        onChange(toTimeOfDay(date.getTime()));
+        onClose();
+      },
+      onDismiss: onClose,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('time');
+  }, []);
+  return null;
+}
+
+/** An inline spinner, which needs no second Modal inside a sheet. */
+function IosTimePicker({ value, onChange, onClose }: TimePickerProps): ReactElement {
+  const { t } = useTranslation();
+
+  function confirmValue(): void {
+    onChange(value);
+    onClose();
+  }
+
+  return (
+    <View style={styles.container}>
+      <DateTimePicker
+        testID="time-spinner"
+        mode="time"
+        display="spinner"
+        value={toPickerDate(value)}
+        onValueChange={(_event, date) => onChange(toTimeOfDay(date.getTime()))}
+        style={styles.spinner}
+      />
+      <Button label={t('actions.done')} variant="tinted" size="small" onPress={confirmValue} />
+    </View>
+  );
+}
+
+export const TimePicker = Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker;
+
+const styles = StyleSheet.create({
+  container: { padding: spacing.sm },
+  spinner: { alignSelf: 'center' },
+});
