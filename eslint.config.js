@@ -72,6 +72,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['dev/index.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['src/domain/**'],
     rules: {
       'no-restricted-imports': [

@@ -1,9 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
-import { Button } from '../components/common/Button';
-import { spacing } from '../theme/tokens';
+import { Platform, StyleSheet } from 'react-native';
+import { InlinePickerFrame } from '../components/forms/InlinePickerFrame';
 import type { TimePickerProps } from '../types/services';
 import { type TimeOfDay, toTimeOfDay, toTimestamp } from '../utils/dates';
 
@@ -36,16 +34,10 @@ function AndroidTimePicker({ value, onChange, onClose }: TimePickerProps): null 
 }
 
 /** An inline spinner, which needs no second Modal inside a sheet. */
-function IosTimePicker({ value, onChange, onClose }: TimePickerProps): ReactElement {
-  const { t } = useTranslation();
-
-  function confirmValue(): void {
-    onChange(value);
-    onClose();
-  }
-
+function IosTimePicker(props: TimePickerProps): ReactElement {
+  const { value, onChange } = props;
   return (
-    <View style={styles.container}>
+    <InlinePickerFrame {...props}>
       <DateTimePicker
         testID="time-spinner"
         mode="time"
@@ -54,14 +46,12 @@ function IosTimePicker({ value, onChange, onClose }: TimePickerProps): ReactElem
         onValueChange={(_event, date) => onChange(toTimeOfDay(date.getTime()))}
         style={styles.spinner}
       />
-      <Button label={t('actions.done')} variant="tinted" size="small" onPress={confirmValue} />
-    </View>
+    </InlinePickerFrame>
   );
 }
 
 export const TimePicker = Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker;
 
 const styles = StyleSheet.create({
-  container: { padding: spacing.sm },
   spinner: { alignSelf: 'center' },
 });
