@@ -99,7 +99,7 @@ export const ko: Translation<typeof en> = {
     target: '목표 {{minutes}}분',
     start: '시작',
     pause: '일시정지',
-    resume: '이어서 하기',
+    resume: '이어하기',
     finish: '끝내기',
     scorePreview: '지금 끝내면',
     targetScorePreview: '목표를 채우면',
@@ -168,7 +168,7 @@ export const ko: Translation<typeof en> = {
   },
   calendar: {
     subtitle: '색이 진할수록 잘한 날이에요',
-    otherMonthSubtitle: '날짜를 눌러 자세히 봐요',
+    otherMonthSubtitle: '날짜를 눌러 자세히 보세요',
     previousMonth: '이전 달',
     nextMonth: '다음 달',
     today: '오늘',
@@ -214,7 +214,7 @@ export const ko: Translation<typeof en> = {
   },
   form: {
     subject: '과목',
-    subjectPlaceholder: '직접 쓰거나 아래에서 골라요',
+    subjectPlaceholder: '직접 쓰거나 아래에서 고르세요',
     commonSubjects: '수학,영어,국어,과학,사회,한국사',
     label: '공부 내용 (선택)',
     labelPlaceholder: '예: 1강, 40~45쪽',
@@ -265,6 +265,7 @@ export const ko: Translation<typeof en> = {
     style: '알림 방식',
     banner: '배너',
     vibrate: '진동만',
+    vibrateNoteAndroid: '소리 없이 진동만 울리고, 알림 창에 남아요.',
     vibrateNoteIos: 'iPhone에서는 소리 없는 배너로 와요. 진동은 iPhone 설정을 따라요.',
     permissionDenied: '이 앱의 알림 권한이 꺼져 있어서 알림을 보낼 수 없어요.',
     openSystemSettings: '설정 열기',
@@ -321,7 +322,7 @@ export const ko: Translation<typeof en> = {
     exportFailed: '내보내지 못했어요. 휴대폰을 다시 켠 뒤 시도해 주세요.',
     unreadable: {
       title: '기록을 열지 못했어요',
-      body: '지워지거나 바뀐 것은 없어요. 다시 시도하거나, 지우기 전에 사본을 내보내 주세요.',
+      body: '지워지거나 바뀐 것은 없어요.\n다시 시도하거나 사본을 내보내 주세요.',
     },
     newerVersion: {
       title: '앱을 업데이트해 주세요',
@@ -329,7 +330,7 @@ export const ko: Translation<typeof en> = {
     },
     unexpected: {
       title: '문제가 생겼어요',
-      body: '저장한 기록은 휴대폰에 그대로 있어요. 다시 시도해 주세요.',
+      body: '저장한 기록은 휴대폰에 그대로 있어요.\n다시 시도해 주세요.',
     },
     export: '저장된 내용 내보내기',
   },

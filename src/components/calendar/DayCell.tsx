@@ -77,7 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     flexGrow: 1,
     gap: spacing.xs / 2,
-    minHeight: 60,
+    paddingBottom: spacing.xs,
     paddingTop: spacing.sm,
   },
   outline: { borderColor: colors.outline, borderWidth: 1, paddingTop: spacing.sm - 1 },

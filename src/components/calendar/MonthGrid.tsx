@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type CalendarWeek, listWeekdays } from '../../domain/calendar';
 import { formatWeekday } from '../../i18n/formatters';
 import { useTheme } from '../../theme/theme';
@@ -10,6 +10,9 @@ import type { Settings } from '../../types/entities';
 import type { DateKey } from '../../utils/dates';
 import { AppText } from '../common/AppText';
 import { DayCell } from './DayCell';
+
+const ROW_HEIGHT_PER_WINDOW_WIDTH = 0.175;
+const MAX_ROW_HEIGHT = 66;
 
 interface MonthGridProps {
   weeks: CalendarWeek[];
@@ -26,6 +29,10 @@ export const MonthGrid = memo(function MonthGrid({
 }: MonthGridProps) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const minHeight = Math.min(
+    useWindowDimensions().width * ROW_HEIGHT_PER_WINDOW_WIDTH,
+    MAX_ROW_HEIGHT,
+  );
   return (
     <View>
       <View testID="weekday-header" style={[styles.row, styles.header]}>
@@ -42,7 +49,7 @@ export const MonthGrid = memo(function MonthGrid({
         ))}
       </View>
       {weeks.map((week, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+        <View key={rowIndex} style={[styles.row, { minHeight }]}>
           {week.map((day, columnIndex) => (
             <View key={columnIndex} style={styles.column}>
               {day && <DayCell {...day} today={today} onPress={onPressDate} />}

@@ -17,14 +17,14 @@ export function EmptyState({ illustration, title, body, children }: EmptyStatePr
         {illustration}
       </View>
       <View style={styles.group}>
-        <AppText role="heading" variant="title" isCentered isCompact>
+        <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
         <AppText color="textSecondary" isCentered>
           {body}
         </AppText>
       </View>
-      <View style={styles.group}>{children}</View>
+      {children && <View style={styles.group}>{children}</View>}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme/theme';
 import { radius, spacing } from '../../theme/tokens';
@@ -33,7 +33,12 @@ export function InlineNote({
     <View style={[styles.note, isError && styles.errorNote, style]}>
       <View style={styles.content}>
         <Icon name={ICON_BY_TONE[tone]} color={isError ? 'error' : 'accent'} />
-        <AppText role={isError ? 'alert' : undefined} variant="small" style={styles.message}>
+        <AppText
+          role={isError ? 'alert' : undefined}
+          variant="small"
+          isCompact
+          style={styles.message}
+        >
           {message}
         </AppText>
       </View>

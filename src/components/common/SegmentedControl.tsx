@@ -12,6 +12,8 @@ export interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Sizes the segments to their labels instead of sharing the available width. */
+  isInline?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,6 +22,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isInline,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -34,7 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isInline ? styles.inlineSegment : styles.equalSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <AppText
@@ -55,12 +58,14 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: { backgroundColor: colors.inset, borderRadius: radius.control, flexDirection: 'row' },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: TRACK_PADDING },
+  segment: { minHeight: sizes.touchTarget, padding: TRACK_PADDING },
+  equalSegment: { flex: 1 },
+  inlineSegment: { minWidth: 66 },
   thumb: {
     borderRadius: radius.control - TRACK_PADDING,
     flexGrow: 1,
     justifyContent: 'center',
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
   },
   selectedThumb: { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getOpacityLevel } from '../../domain/score';
 import { computeDayScore, type DaySummary } from '../../domain/statistics';
-import { formatDate, formatDuration, formatOptionalNumber } from '../../i18n/formatters';
+import { formatDate, formatDuration } from '../../i18n/formatters';
 import { createThemedStyles, useTheme } from '../../theme/theme';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { getCellColors } from '../../theme/weekdayColors';
@@ -12,6 +12,7 @@ import { type DateKey, getWeekday } from '../../utils/dates';
 import { joinWithDot } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { IconTile } from '../common/IconTile';
 import { describeScore } from '../session/sessionLabels';
 
 interface DayHeaderProps {
@@ -35,19 +36,24 @@ export function DayHeader({ summary, today, onClose }: DayHeaderProps): ReactEle
   const styles = useStyles();
   const score = computeDayScore(summary, today);
   const opacityLevel = getOpacityLevel(score);
-  const { fill, text } = getCellColors(useTheme(), getWeekday(summary.date), opacityLevel);
+  const weekday = getWeekday(summary.date);
+  const { fill, text } = getCellColors(useTheme(), weekday, opacityLevel);
   return (
     <View style={styles.header}>
-      <View
-        accessible
-        role="img"
-        aria-label={describeScore(t, score)}
-        style={[styles.scoreTile, opacityLevel > 0 && { backgroundColor: fill }]}
-      >
-        <AppText variant="heading" isCompact style={{ color: text }}>
-          {formatOptionalNumber(score)}
-        </AppText>
-      </View>
+      {score === null ? (
+        <IconTile icon="calendar-clear" hue={weekday} size={sizes.field} />
+      ) : (
+        <View
+          accessible
+          role="img"
+          aria-label={describeScore(t, score)}
+          style={[styles.scoreTile, opacityLevel > 0 && { backgroundColor: fill }]}
+        >
+          <AppText variant="heading" isCompact style={{ color: text }}>
+            {score}
+          </AppText>
+        </View>
+      )}
       <View style={styles.titles}>
         <AppText role="heading" variant="heading" isCompact>
           {formatDate(t, summary.date, { format: 'long', today })}

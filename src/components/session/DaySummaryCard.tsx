@@ -43,7 +43,7 @@ export function DaySummaryCard({
         </ProgressRing>
       </View>
       <View style={styles.details}>
-        <AppText variant="heading" isCompact>
+        <AppText variant="heading">
           {doneCount === sessionCount
             ? t('today.allDone')
             : t('today.progress', { done: doneCount, total: sessionCount })}

@@ -77,7 +77,6 @@ export function ChoiceRow<Value extends string | number>({
   onChange,
   ...rowProps
 }: ChoiceRowProps<Value>): ReactElement {
-  const styles = useStyles();
   return (
     <SettingsRow {...rowProps}>
       <SegmentedControl
@@ -85,7 +84,7 @@ export function ChoiceRow<Value extends string | number>({
         options={options}
         value={value}
         onChange={onChange}
-        style={styles.choice}
+        isInline
       />
     </SettingsRow>
   );
@@ -146,7 +145,6 @@ const useStyles = createThemedStyles((colors) => ({
   text: { flexGrow: 1, maxWidth: '100%' },
   label: { fontSize: 15 },
   controls: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  choice: { width: 136 },
   link: { alignItems: 'center', flexDirection: 'row', paddingRight: spacing.md },
   separated: { borderTopColor: colors.outline, borderTopWidth: 1 },
 }));

@@ -32,7 +32,7 @@ function Tile({ icon, hue, label, value }: TileProps): ReactElement {
     >
       <IconTile icon={icon} hue={hue} />
       <View style={styles.text}>
-        <AppText variant="heading" isCompact numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="heading" isCompact>
           {value}
         </AppText>
         <AppText variant="caption" color="textSecondary" isCompact>

@@ -5,6 +5,7 @@ import Svg, { Line, Rect } from 'react-native-svg';
 import { MAX_SCORE } from '../../domain/score';
 import type { TrendPoint } from '../../domain/statistics';
 import { formatDate } from '../../i18n/formatters';
+import { blendColors } from '../../theme/colorMath';
 import { WEEKDAY_HUES } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
@@ -45,6 +46,8 @@ function Bars({ points, selectedDate }: TrendChartProps): ReactElement {
       })}
       {points.map(({ date, score }, index) => {
         const y = Math.min(computeScoreY(score ?? 0), PLOT_HEIGHT - ZERO_BAR_HEIGHT);
+        const color = score ? WEEKDAY_HUES[getWeekday(date)].fill : colors.muted;
+        const isDimmed = selectedDate !== null && selectedDate !== date;
         return (
           <Rect
             key={date}
@@ -53,8 +56,7 @@ function Bars({ points, selectedDate }: TrendChartProps): ReactElement {
             width={`${BAR_WIDTH_FRACTION * columnPercent}%`}
             height={PLOT_HEIGHT - y}
             rx={spacing.xs}
-            fill={score ? WEEKDAY_HUES[getWeekday(date)].fill : colors.muted}
-            opacity={selectedDate === null || selectedDate === date ? 1 : UNSELECTED_OPACITY}
+            fill={isDimmed ? blendColors(color, colors.surface, UNSELECTED_OPACITY) : color}
           />
         );
       })}

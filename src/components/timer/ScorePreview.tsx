@@ -23,7 +23,7 @@ function ScorePill({ session, emoticon }: { session: Session; emoticon: Emoticon
       aria-label={`${t(`emoticons.${emoticon}`)}, ${describeScore(t, score)}`}
       style={styles.pill}
     >
-      <AppText variant="bodyBold" isNumeric>
+      <AppText variant="bodyBold" isCompact isNumeric>
         {`${EMOJI_BY_EMOTICON[emoticon]} ${score}`}
       </AppText>
     </Card>

@@ -82,9 +82,9 @@ export function AlertSettings(): ReactElement {
         />
       </SettingsGroup>
       <PermissionNote />
-      {Platform.OS === 'ios' && settings.style === 'vibrate' && (
+      {settings.style === 'vibrate' && (
         <AppText variant="caption" color="textSecondary" style={styles.footnote}>
-          {t('settings.vibrateNoteIos')}
+          {t(Platform.OS === 'ios' ? 'settings.vibrateNoteIos' : 'settings.vibrateNoteAndroid')}
         </AppText>
       )}
     </>

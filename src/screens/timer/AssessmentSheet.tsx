@@ -89,21 +89,6 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
         {shareError === null && isSaved && (
           <InlineNote tone="success" message={t('assessment.saved')} />
         )}
-        <ButtonRow>
-          <Button
-            label={t('actions.share')}
-            accessibilityLabel={t('sharing.named', { name: formatSessionName(session) })}
-            icon="share-social-outline"
-            variant="secondary"
-            isDisabled={isIncomplete}
-            onPress={() => saveThen(() => shareSession(draft))}
-          />
-          <Button
-            label={t('actions.save')}
-            isDisabled={isIncomplete}
-            onPress={() => saveThen(() => closeThen(onSaved))}
-          />
-        </ButtonRow>
         {session.status === 'running' && !isCapped && (
           <ButtonRow>
             <Button
@@ -122,9 +107,24 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
             )}
           </ButtonRow>
         )}
+        <ButtonRow>
+          <Button
+            label={t('actions.share')}
+            accessibilityLabel={t('sharing.named', { name: formatSessionName(session) })}
+            icon="share-social-outline"
+            variant="secondary"
+            isDisabled={isIncomplete}
+            onPress={() => saveThen(() => shareSession(draft))}
+          />
+          <Button
+            label={t('actions.save')}
+            isDisabled={isIncomplete}
+            onPress={() => saveThen(() => closeThen(onSaved))}
+          />
+        </ButtonRow>
       </Footer>
     </BottomSheet>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ content: { gap: spacing.lg, paddingBottom: 0 } });
