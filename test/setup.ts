@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -5,5 +6,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
 
 setUpTests();
+fc.configureGlobal({ seed: Number(process.env.SEED ?? 20270324) });

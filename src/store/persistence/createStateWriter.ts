@@ -22,10 +22,11 @@ export function createStateWriter(
   loadedSnapshot: StorageSnapshot,
 ): (state: PersistedState) => Promise<void> {
   let committed = loadedSnapshot;
+  // A rejected commit may still have reached the disk. Its revision is therefore never reused, and
+  // no row is removed until a later commit has succeeded.
   let revision = loadedSnapshot.revision;
 
   async function commitState(state: PersistedState): Promise<void> {
-    // A rejected write may still have reached the disk, so no attempt reuses a revision.
     revision += 1;
     const { months, ...unpartitioned } = state.study;
     const partitionKeys: RootRow['partitionKeys'] = {};
@@ -52,7 +53,8 @@ export function createStateWriter(
   }
 
   return async (state) => {
-    if (!isSameState(state, committed.state)) await commitState(state);
+    const hasFailedCommit = revision !== committed.revision;
+    if (hasFailedCommit || !isSameState(state, committed.state)) await commitState(state);
     await removeRowsExcept(storage, [ROOT_KEY, ...Object.values(committed.partitionKeys)]);
   };
 }
