@@ -48,7 +48,10 @@ export function sortSessions(day: DayRecord, orderedIds: string[]): DayRecord {
   const movable = day.sessions.filter((session) => orderedIds.includes(session.id));
   const fixed = day.sessions.filter((session) => !orderedIds.includes(session.id));
   const moved = sortBy(movable, (session) => orderedIds.indexOf(session.id)).map(
-    (session, index) => ({ ...session, sortIndex: (movable[index] ?? session).sortIndex }),
+    (session, index) => {
+      const { sortIndex } = movable[index] ?? session;
+      return sortIndex === session.sortIndex ? session : { ...session, sortIndex };
+    },
   );
   return { ...day, sessions: sortBy([...fixed, ...moved], (session) => session.sortIndex) };
 }

@@ -130,16 +130,21 @@ export function listUpcomingSessions(
 /** With `keepsUpcoming`, the result of `listUpcomingSessions` stays as one-off sessions. */
 export function deleteTemplate(
   previousStudy: StudyState,
-  options: { templateId: string; keepsUpcoming: boolean; now: number },
+  options: { templateId: string; keepsUpcoming: boolean; oneOffIdSuffix: string; now: number },
 ): StudyState {
-  const { templateId, keepsUpcoming, now } = options;
+  const { templateId, keepsUpcoming, oneOffIdSuffix, now } = options;
   const template = findTemplate(previousStudy, templateId);
   if (!template) return previousStudy;
 
   const today = toDateKey(now);
   const study = omitTemplate(generateDueSessions(previousStudy, today), templateId);
   const keptSessions = keepsUpcoming ? listUpcomingSessions(study, templateId, today) : [];
-  const detached = detachTemplateSessions(study, { templateId, keptSessions, today });
+  const detached = detachTemplateSessions(study, {
+    templateId,
+    keptSessions,
+    oneOffIdSuffix,
+    today,
+  });
   const subjects = removeSubjectIfUnused(detached, getSubjectName(study.subjects, template));
   return { ...detached, subjects };
 }

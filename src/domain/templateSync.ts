@@ -78,12 +78,13 @@ export function syncTemplateOrder(study: StudyState, today: DateKey): StudyState
 /** Removes the unstarted sessions of `templateId` from `today` on. `keptSessions` become one-offs. */
 export function detachTemplateSessions(
   study: StudyState,
-  options: { templateId: string; keptSessions: Session[]; today: DateKey },
+  options: { templateId: string; keptSessions: Session[]; oneOffIdSuffix: string; today: DateKey },
 ): StudyState {
-  return updateUpcomingDays(study, options.today, (day) => {
+  return updateUpcomingDays(study, options.today, (day, date) => {
     const session = findTemplateSession(day, options.templateId);
     if (!session || hasRecordedTime(session)) return day;
-    const oneOffSession = { ...session, templateId: null, isOneOff: true };
+    const id = `${date}:${options.oneOffIdSuffix}`;
+    const oneOffSession = { ...session, id, templateId: null, isOneOff: true };
     const isKept = options.keptSessions.includes(session);
     return replaceSession(day, session, isKept ? oneOffSession : null);
   });

@@ -206,8 +206,8 @@ export const en = {
     deleteTitle: 'Delete this weekly session?',
     deleteBody: 'It will stop repeating. Past, started and completed sessions stay in your diary.',
     deleteAll: 'Delete upcoming sessions too',
-    deleteAndKeep_one: 'Delete, but keep the next one',
-    deleteAndKeep_other: 'Delete, but keep the next {{count}}',
+    deleteAndKeep_one: 'Delete, but keep {{count}} upcoming',
+    deleteAndKeep_other: 'Delete, but keep {{count}} upcoming',
   },
   form: {
     subject: 'Subject',

@@ -63,7 +63,8 @@ export const templateSaved = createAction('study/templateSaved', (details: Templ
 );
 export const templateDeleted = createAction(
   'study/templateDeleted',
-  addTimestamp<{ templateId: string; keepsUpcoming: boolean }>,
+  (options: { templateId: string; keepsUpcoming: boolean }) =>
+    addTimestamp({ ...options, oneOffIdSuffix: createId() }),
 );
 export const templatesReordered = createAction(
   'study/templatesReordered',
