@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { useServices } from '../context/ServicesContext';
 import { formatDayShareText, formatSessionShareText } from '../domain/shareText';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
@@ -39,8 +40,12 @@ export function useShare(): ShareControls {
     });
   }
 
+  const shareSession = useLatestCallback((session: Session) =>
+    shareText(formatSessionShareText(t, session, today)),
+  );
+
   return {
-    shareSession: (session) => shareText(formatSessionShareText(t, session, today)),
+    shareSession,
     shareDay: (date, sessions) => shareText(formatDayShareText(t, { date, sessions }, today)),
     shareError: hasFailed ? t('sharing.failed') : null,
   };

@@ -12,6 +12,7 @@ import { useTheme } from '../theme/theme';
 import { spacing } from '../theme/tokens';
 import { typography } from '../theme/typography';
 import type { TabRoutes } from '../types/navigation';
+import { TabStoreProvider } from './TabStoreProvider';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -31,6 +32,7 @@ export function BottomTabs(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <TabStoreProvider>{children}</TabStoreProvider>}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`tabs.${route.name}`),

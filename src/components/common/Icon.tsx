@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 
@@ -14,7 +14,7 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains the icon carries the accessibility label. */
-export function Icon({ name, size = 20, color = 'text', tint }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text', tint }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={tint ?? colors[color]} />;
-}
+});

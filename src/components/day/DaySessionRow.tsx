@@ -7,7 +7,7 @@ import type { DateKey } from '../../utils/dates';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import type { SortHandleProps } from '../common/SortableList';
+import type { SortHandleProps } from '../common/SortableRow';
 import { Touchable } from '../common/Touchable';
 import { ROW_STAMP_SIZE, rowStyles } from '../session/rowStyles';
 import { describeSession } from '../session/sessionLabels';

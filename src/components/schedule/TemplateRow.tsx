@@ -12,7 +12,7 @@ import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import type { SortHandleProps } from '../common/SortableList';
+import type { SortHandleProps } from '../common/SortableRow';
 import { Touchable } from '../common/Touchable';
 import { rowStyles } from '../session/rowStyles';
 import { SessionTitle } from '../session/SessionTitle';

@@ -6,7 +6,7 @@ import type { Session } from '../../types/entities';
 import type { DateKey } from '../../utils/dates';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
-import type { SortHandleProps } from '../common/SortableList';
+import type { SortHandleProps } from '../common/SortableRow';
 import { Touchable } from '../common/Touchable';
 import { ShareSessionButton } from '../sharing/ShareSessionButton';
 import { SessionStamp } from '../stamps/SessionStamp';

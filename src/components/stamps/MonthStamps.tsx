@@ -41,7 +41,7 @@ export function MonthStamps({ days, ...gridProps }: { days: Day[] } & GridProps)
       data={days}
       keyExtractor={(day) => day.date}
       renderItem={({ item }) => <DayStamps {...item} {...gridProps} />}
-      initialNumToRender={4}
+      initialNumToRender={3}
       maxToRenderPerBatch={2}
       windowSize={5}
       contentContainerStyle={scrollStyles.content}

@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -7,6 +7,7 @@ import { IconTile } from '../../components/common/IconTile';
 import { ScrollArea } from '../../components/common/ScrollArea';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { SortableList } from '../../components/common/SortableList';
+import type { RenderSortableItem } from '../../components/common/SortableRow';
 import { TemplateRow } from '../../components/schedule/TemplateRow';
 import { WeekdayStrip } from '../../components/schedule/WeekdayStrip';
 import { listWeekdayTemplates } from '../../domain/sessionGeneration';
@@ -15,6 +16,7 @@ import { formatDuration, formatWeekday } from '../../i18n/formatters';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { templatesReordered } from '../../store/studySlice';
+import type { Template } from '../../types/entities';
 import type { TabScreenProps } from '../../types/navigation';
 import { getWeekday, type Weekday } from '../../utils/dates';
 import { joinWithDot } from '../../utils/text';
@@ -35,6 +37,19 @@ export function ScheduleScreen({ navigation }: TabScreenProps<'Schedule'>): Reac
     t('units.sessions', { count: activeTemplates.length }),
     formatDuration(t, 60 * sumBy(activeTemplates, (template) => template.targetMin)),
   ]);
+
+  const renderTemplate = useCallback<RenderSortableItem<Template>>(
+    (template, sortHandle) => (
+      <TemplateRow
+        template={template}
+        subjectName={getSubjectName(subjects, template)}
+        weekday={weekday}
+        sortHandle={sortHandle}
+        onPress={() => navigation.navigate('TemplateForm', { templateId: template.id, weekday })}
+      />
+    ),
+    [navigation, subjects, weekday],
+  );
 
   function addTemplate(): void {
     navigation.navigate('TemplateForm', { weekday });
@@ -68,17 +83,7 @@ export function ScheduleScreen({ navigation }: TabScreenProps<'Schedule'>): Reac
           items={templates}
           onReorder={(orderedIds) => dispatch(templatesReordered({ weekday, orderedIds }))}
           header={<SectionHeader title={weekdayName} detail={totals} />}
-          renderItem={(template, sortHandle) => (
-            <TemplateRow
-              template={template}
-              subjectName={getSubjectName(subjects, template)}
-              weekday={weekday}
-              sortHandle={sortHandle}
-              onPress={() =>
-                navigation.navigate('TemplateForm', { templateId: template.id, weekday })
-              }
-            />
-          )}
+          renderItem={renderTemplate}
         />
       )}
     </ScreenLayout>

@@ -1,9 +1,10 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ScrollArea } from '../../components/common/ScrollArea';
 import { SectionHeader } from '../../components/common/SectionHeader';
-import { SortableList, type SortHandleProps } from '../../components/common/SortableList';
+import { SortableList } from '../../components/common/SortableList';
+import type { SortHandleProps } from '../../components/common/SortableRow';
 import { DaySummaryCard } from '../../components/session/DaySummaryCard';
 import { SessionRow } from '../../components/session/SessionRow';
 import { StampIllustration } from '../../components/stamps/StampIllustration';
@@ -37,8 +38,8 @@ export function TodayList({
   const streaks = useAppSelector(selectStreaks);
   const openRuns = useAppSelector(selectOpenRunsOfOtherDates);
 
-  function renderSession(session: Session, sortHandle?: SortHandleProps): ReactElement {
-    return (
+  const renderSession = useCallback(
+    (session: Session, sortHandle?: SortHandleProps) => (
       <SessionRow
         session={session}
         today={today}
@@ -47,8 +48,9 @@ export function TodayList({
         onStart={() => onStart(session)}
         onShare={() => onShare(session)}
       />
-    );
-  }
+    ),
+    [onOpen, onShare, onStart, today],
+  );
 
   const openRunSections = openRuns.map((run) => (
     <Fragment key={run.id}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { InlineNote } from '../../components/common/InlineNote';
@@ -31,10 +32,14 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
     navigation.navigate('TemplateForm', { weekday: getWeekday(today) });
   }
 
-  function startSession(session: Session): void {
+  const openSession = useLatestCallback((session: Session) =>
+    navigation.navigate('Timer', getSessionKey(session)),
+  );
+
+  const startSession = useLatestCallback((session: Session) => {
     if (!hasActiveRun) dispatch(timerStarted(session));
     navigation.navigate('Timer', { ...getSessionKey(session), hasRunConflict: hasActiveRun });
-  }
+  });
 
   const actions = sessions.length > 0 && (
     <>
@@ -69,7 +74,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
             onAddOneOff={() => setAddStep('form')}
           />
         }
-        onOpen={(session) => navigation.navigate('Timer', getSessionKey(session))}
+        onOpen={openSession}
         onStart={startSession}
         onShare={shareSession}
       />
