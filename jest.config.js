@@ -18,6 +18,10 @@ function createProject(platform) {
     testMatch: ['<rootDir>/{src,test,plugins,dev}/**/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // The entry that Metro bundles. Jest's default, `main`, has worklets compiled for Reanimated 2.
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}|pretendard))`,
       '/node_modules/react-native-reanimated/plugin/',
