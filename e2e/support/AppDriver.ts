@@ -8,7 +8,8 @@ import type { PersistedState } from '../../src/types/state';
 export const NOW = Date.parse('2027-03-24T20:12:00+09:00');
 export const TODAY = '2027-03-24';
 
-const LONG_PRESS_HOLD_MS = 700;
+const LONG_PRESS_HOLD_MS = 1000;
+const STORAGE_WRITE_DELAY_MS = 1500;
 
 export class AppDriver {
   readonly t;
@@ -29,6 +30,11 @@ export class AppDriver {
     await this.page.clock.setFixedTime(now);
     await this.page.goto(`/${query}`);
     await this.page.getByRole('heading').first().waitFor();
+  }
+
+  async relaunch(now = NOW) {
+    await this.page.waitForTimeout(STORAGE_WRITE_DELAY_MS);
+    await this.launch({ query: new URL(this.page.url()).search, now });
   }
 
   getButton(name: string) {

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { sessionSkipped } from '../../src/store/studySlice';
 import {
   buildEnglishTemplate,
-  english,
   getTemplateSessionKey,
   LAST_MONDAY,
   TODAY,

@@ -1,0 +1,38 @@
+import { expect, test } from '@playwright/test';
+import { AppDriver, TODAY } from './support/AppDriver';
+
+const LISTS = [
+  { name: 'Today', testId: 'session-row', openList: (app) => app.openTab('Today') },
+  { name: 'the Day sheet', testId: 'day-session-row', openList: (app) => app.openDate(TODAY) },
+  { name: 'Schedule', testId: 'template-row', openList: (app) => app.openTab('Schedule') },
+];
+
+let app;
+test.beforeEach(async ({ page }) => {
+  app = new AppDriver(page);
+  await app.launch({ query: '?fixture=demo' });
+});
+
+for (const { name, testId, openList } of LISTS) {
+  test(`a row dragged to the top of ${name} is first after a reload`, async ({ page }) => {
+    const rows = page.getByTestId(testId);
+    await openList(app);
+    await app.startDrag(rows.nth(1), rows.first());
+    await page.mouse.up();
+    await expect(rows.first()).toContainText('English');
+
+    await app.relaunch();
+    await openList(app);
+    await expect(rows).toContainText(['English', 'Math', 'Korean', 'Science', 'History']);
+  });
+}
+
+test('swiping the self-assessment down saves the session unrated', async ({ page }) => {
+  await app.pressRow('session-row', 2);
+  await app.pressButton('Finish');
+  await page.getByText('How did it go?').hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 700, { steps: 10 });
+  await page.mouse.up();
+  await expect(app.getButton('Rate')).toBeVisible();
+});
