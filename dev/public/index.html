@@ -36,6 +36,8 @@
           overflow: hidden;
         }
         body {
+          box-sizing: border-box;
+          padding-top: 16px;
           width: 390px;
           height: min(844px, 96vh);
           border-radius: 28px;

@@ -4,32 +4,20 @@ import type { Backup, BackupError } from '../types/backup';
 import type { Session } from '../types/entities';
 import { toDateKey, WEEKDAYS } from '../utils/dates';
 import { computeSessionScore } from './score';
-import { listWeekdayTemplates } from './sessionGeneration';
+import { getTemplateSessionId, listWeekdayTemplates } from './sessionGeneration';
 import { isTimerActive } from './timer';
 
 const COLLECTION_NAMES = ['subjects', 'templates', 'sessions', 'dayOverrides'] as const;
 
-/** Returns the index of the first key that repeats an earlier one, or -1. Null keys are ignored. */
-function findDuplicateIndex(keys: (string | null)[]): number {
-  const seenKeys = new Set<string | null>();
-  return keys.findIndex((key) => {
-    const isDuplicate = key !== null && seenKeys.has(key);
-    seenKeys.add(key);
-    return isDuplicate;
-  });
-}
-
-function getOccurrenceKey(entity: Pick<Session, 'date' | 'templateId'>): string | null {
-  return entity.templateId === null ? null : `${entity.date}:${entity.templateId}`;
-}
-
 function findDuplicateError(backup: Backup): BackupError | null {
   for (const name of COLLECTION_NAMES) {
-    const index = findDuplicateIndex(backup[name].map((entity) => entity.id));
-    if (index !== -1) return { code: 'duplicate', path: `${name}.${index}.id` };
+    const seenIds = new Set<string>();
+    for (const { id } of backup[name]) {
+      if (seenIds.has(id)) return { code: 'duplicate', path: `${name}.${seenIds.size}.id` };
+      seenIds.add(id);
+    }
   }
-  const index = findDuplicateIndex(backup.sessions.map(getOccurrenceKey));
-  return index === -1 ? null : { code: 'duplicate', path: `sessions.${index}.templateId` };
+  return null;
 }
 
 function findLimitError({ sessions, templates }: Backup): BackupError | null {
@@ -41,7 +29,10 @@ function findLimitError({ sessions, templates }: Backup): BackupError | null {
 }
 
 function findInconsistentField(session: Session): keyof Session | null {
-  if (session.isOneOff !== (session.templateId === null)) return 'isOneOff';
+  const { id, date, templateId } = session;
+  if (session.isOneOff !== (templateId === null)) return 'isOneOff';
+  // With unique ids, this also rules out two sessions of one template on one date.
+  if (templateId !== null && id !== getTemplateSessionId(date, templateId)) return 'templateId';
   if (session.rated !== (session.emoticon !== null)) return 'rated';
   if (session.status === 'done' && session.score !== computeSessionScore(session)) return 'score';
   return null;
@@ -62,9 +53,9 @@ function findInconsistentPath(backup: Backup): string | null {
   const [, secondActiveRun] = sessions.filter(isTimerActive);
   if (secondActiveRun) return `sessions.${sessions.indexOf(secondActiveRun)}.pausedAt`;
 
-  const occurrenceKeys = new Set(sessions.map(getOccurrenceKey));
+  const sessionIds = new Set(sessions.map((session) => session.id));
   const orphanIndex = dayOverrides.findIndex(
-    (override) => !occurrenceKeys.has(getOccurrenceKey(override)),
+    ({ date, templateId }) => !sessionIds.has(getTemplateSessionId(date, templateId)),
   );
   return orphanIndex === -1 ? null : `dayOverrides.${orphanIndex}`;
 }

@@ -38,14 +38,17 @@ export function getSessionDetails(subjects: Subject[], template: Template): Sess
   return { subjectName: getSubjectName(subjects, template), label, targetMin, startTime };
 }
 
-/** The id is derived from `date` and `template`, so the same pair always gives the same session. */
+export function getTemplateSessionId(date: DateKey, templateId: string): string {
+  return `${date}:${templateId}`;
+}
+
 export function createTemplateSession(
   subjects: Subject[],
   template: Template,
   date: DateKey,
 ): Session {
   return createSession({
-    id: `${date}:${template.id}`,
+    id: getTemplateSessionId(date, template.id),
     date,
     templateId: template.id,
     ...getSessionDetails(subjects, template),

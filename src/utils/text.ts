@@ -1,8 +1,8 @@
-const LINE_BREAKS_AND_TABS = /[\t\n\v\f\r\u0085\u2028\u2029]+/g;
+const CONTROLS_AND_LINE_BREAKS = /[\u0000-\u001F\u007F-\u009F\u2028\u2029]+/g;
 
-/** Returns `text` trimmed, in NFC, with each run of line breaks or tabs replaced by one space. */
+/** Returns `text` trimmed, in NFC, with one space for each run of control characters or line breaks. */
 export function normalizeText(text: string): string {
-  return text.replace(LINE_BREAKS_AND_TABS, ' ').trim().normalize('NFC');
+  return text.replace(CONTROLS_AND_LINE_BREAKS, ' ').trim().normalize('NFC');
 }
 
 export function countCodePoints(text: string): number {
