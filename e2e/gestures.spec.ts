@@ -36,3 +36,16 @@ test('swiping the self-assessment down saves the session unrated', async ({ page
   await page.mouse.up();
   await expect(app.getButton('Rate')).toBeVisible();
 });
+
+test('a long press after a swipe leaves the list usable', async ({ page }) => {
+  const row = page.getByTestId('session-row').nth(3);
+  const { x, y } = await row.boundingBox();
+  await page.mouse.move(x + 40, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(x + 40, y - 100, { steps: 3 });
+  await page.mouse.up();
+  await row.click({ delay: 1000 });
+
+  await row.click();
+  await expect(page.getByRole('heading', { name: 'Science' })).toBeVisible();
+});

@@ -13,19 +13,13 @@ import {
   findSession,
   getDay,
   isDayFull,
+  omitSession,
   sortSessions,
   updateDay,
   updateSession,
 } from './dayRecords';
 import { completeSession, createSession } from './session';
 import { findOrAddSubject, removeSubjectIfUnused } from './subjects';
-
-function omitSession(study: StudyState, { date, id }: SessionKey): StudyState {
-  return updateDay(study, date, (day) => ({
-    ...day,
-    sessions: day.sessions.filter((session) => session.id !== id),
-  }));
-}
 
 /** Applies `details` to `session`, and rescores it if it is done. */
 function applyDetails(session: Session, details: Partial<SessionDetails>): Session {

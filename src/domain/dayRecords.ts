@@ -4,6 +4,7 @@ import { MAX_SESSIONS_PER_DAY } from '../constants/limits';
 import type { Session } from '../types/entities';
 import type { DayRecord, SessionEdit, SessionKey, StudyState } from '../types/state';
 import { type DateKey, getMonthKey } from '../utils/dates';
+import { removeOrphanedOverrides } from './dayOverrides';
 
 const EMPTY_DAY: DayRecord = { sessions: [], overrides: [] };
 
@@ -75,6 +76,15 @@ export function updateDay(
   const months = { ...study.months, [month]: partition };
   if (Object.keys(partition).length === 0) delete months[month];
   return { ...study, months };
+}
+
+export function omitSession(study: StudyState, { date, id }: SessionKey): StudyState {
+  return updateDay(study, date, (day) =>
+    removeOrphanedOverrides({
+      ...day,
+      sessions: day.sessions.filter((session) => session.id !== id),
+    }),
+  );
 }
 
 /** Replaces one session with the result of `update`, and sets `updatedAt` if it changed. */

@@ -29,6 +29,10 @@ export function isScheduledOn(
   return template.active && template.weekdays.includes(getWeekday(date));
 }
 
+export function precedesTemplate(date: DateKey, template: Template): boolean {
+  return date < toDateKey(template.createdAt);
+}
+
 export function findTemplateSession(day: DayRecord, templateId: string): Session | undefined {
   return day.sessions.find((session) => session.templateId === templateId);
 }
@@ -90,6 +94,6 @@ export function generateOpenedDate(study: StudyState, date: DateKey): StudyState
 export function listProjectedSessions(study: StudyState, date: DateKey, today: DateKey): Session[] {
   if (date >= today) return [];
   return listTemplatesWithoutSession(study, date)
-    .filter((template) => date < toDateKey(template.createdAt))
+    .filter((template) => precedesTemplate(date, template))
     .map((template) => createTemplateSession(study.subjects, template, date));
 }

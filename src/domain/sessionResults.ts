@@ -1,8 +1,16 @@
 import type { SessionEdit, SessionKey, SessionResult, StudyState } from '../types/state';
 import { toDateKey } from '../utils/dates';
-import { appendSession, isDayFull, updateDay, updateSession } from './dayRecords';
+import {
+  appendSession,
+  findSession,
+  isDayFull,
+  omitSession,
+  updateDay,
+  updateSession,
+} from './dayRecords';
 import { completeSession, hasRecordedTime, resetSession } from './session';
-import { listProjectedSessions } from './sessionGeneration';
+import { isScheduledOn, listProjectedSessions, precedesTemplate } from './sessionGeneration';
+import { syncTemplateSessions } from './templateSync';
 
 /** Stores the projected session `key`, if there is one and its date is not full. */
 function storeProjectedSession(study: StudyState, key: SessionKey, now: number): StudyState {
@@ -25,9 +33,19 @@ export function saveResult(
   });
 }
 
-/** Discards a run or a result, which returns the session to pending. */
+/**
+ * Discards a run or a result. The session becomes pending and follows its template again, or
+ * becomes projected again if its date precedes the template.
+ */
 export function clearRecordedTime(study: StudyState, edit: SessionEdit): StudyState {
-  return updateSession(study, edit, (session) =>
-    hasRecordedTime(session) ? resetSession(session) : session,
-  );
+  const session = findSession(study, edit);
+  if (!session || !hasRecordedTime(session)) return study;
+
+  const today = toDateKey(edit.now);
+  const template = study.templates.find(({ id }) => id === session.templateId);
+  if (template && precedesTemplate(edit.date, template)) return omitSession(study, edit);
+  const cleared = updateSession(study, edit, resetSession);
+  return template && isScheduledOn(template, edit.date)
+    ? syncTemplateSessions(cleared, template, today)
+    : cleared;
 }

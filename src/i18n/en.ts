@@ -109,8 +109,6 @@ export const en = {
     conflictTitle: 'Pause the other session?',
     conflictBody: '{{name}} is running. Its time is kept, and you can resume it later.',
     conflictConfirm: 'Pause it and start',
-    missingTitle: 'This session is gone',
-    missingBody: 'It was skipped or removed from your schedule.',
   },
   assessment: {
     title: 'How did it go?',

@@ -112,8 +112,6 @@ export const ko: Translation<typeof en> = {
     conflictTitle: '하던 공부를 잠시 멈출까요?',
     conflictBody: '지금 {{name}} 공부 중이에요. 잰 시간은 남아 있어서 나중에 이어서 할 수 있어요.',
     conflictConfirm: '멈추고 시작',
-    missingTitle: '이 공부를 찾을 수 없어요',
-    missingBody: '건너뛰었거나 시간표에서 지운 공부예요.',
   },
   assessment: {
     title: '이번 공부 어땠나요?',

@@ -32,7 +32,9 @@ export function AlertTapRouter({
     if (hasOpenForm || latestTap === null || latestTap === handledTap.current) return;
     handledTap.current = latestTap;
     const sessions = listAllSessions(store.getState().study);
-    const session = sessions.find(({ id }) => id === latestTap.sessionId);
+    const session = sessions.find(
+      ({ id, status }) => id === latestTap.sessionId && status !== 'skipped',
+    );
     navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
     if (session) navigation.navigate('Timer', getSessionKey(session));
   }, [hasOpenForm, latestTap, navigation, store]);

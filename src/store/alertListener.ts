@@ -10,6 +10,17 @@ import { permissionChecked, permissionRequestSettled } from './runtimeSlice';
 import { alertsScheduled } from './scheduledAlertsSlice';
 import { clockSynced } from './sharedActions';
 
+/** The time that the system is given to deliver a due alert before it may be cancelled. */
+const DELIVERY_GRACE_MS = 5000;
+
+/** Without this wait, the reschedule at midnight would cancel a 00:00 alert before its delivery. */
+async function waitForDueAlerts(alerts: ScheduledAlert[]): Promise<void> {
+  const now = Date.now();
+  if (alerts.some(({ fireAt }) => fireAt <= now && now < fireAt + DELIVERY_GRACE_MS)) {
+    await new Promise((resolve) => setTimeout(resolve, DELIVERY_GRACE_MS));
+  }
+}
+
 async function scheduleAlert(
   scheduler: AlertScheduler,
   request: AlertRequest,
@@ -23,6 +34,7 @@ async function replaceAlerts(
   scheduler: AlertScheduler,
   { dispatch, getState }: MiddlewareAPI<Dispatch, RootState>,
 ): Promise<void> {
+  await waitForDueAlerts(getState().scheduledAlerts);
   await scheduler.cancelAll();
   const permission = await scheduler.getPermission();
   dispatch(permissionChecked(permission));

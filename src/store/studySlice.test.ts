@@ -6,6 +6,7 @@ import { getDay, listAllSessions } from '../domain/dayRecords';
 import { hasRecordedTime } from '../domain/session';
 import { isTimerActive } from '../domain/timer';
 import { addDays, listDates } from '../utils/dates';
+import { createId } from './createId';
 import { selectProjectedSessions } from './selectors';
 import * as actions from './studySlice';
 
@@ -24,7 +25,7 @@ const ACTION_BUILDERS = {
     actions.templatesReordered({ weekday: weekdays[0], orderedIds }),
   openDate: ({ date }) => actions.dateOpened(date),
   addSession: ({ date, details }) =>
-    actions.sessionAdded({ date, id: actions.createId() }, buildDetails(details)),
+    actions.sessionAdded({ date, id: createId() }, buildDetails(details)),
   editSession: ({ key, details }) => actions.sessionEdited(key, buildDetails(details)),
   skipSession: ({ key }) => actions.sessionSkipped(key),
   unskipSession: ({ key }) => actions.sessionUnskipped(key),

@@ -1,4 +1,4 @@
-import { createAction, nanoid, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import {
   addOneOffSession,
   deleteOneOffSession,
@@ -24,12 +24,9 @@ import type {
   TemplateDetails,
 } from '../types/state';
 import { type DateKey, toDateKey, type Weekday } from '../utils/dates';
+import { createId } from './createId';
 import { listOpenRuns } from './openRuns';
 import { addTimestamp, clockSynced, stateReplaced } from './sharedActions';
-
-export function createId(): string {
-  return nanoid(10);
-}
 
 function prepareSessionEdit(key: SessionKey): { payload: SessionEdit } {
   return addTimestamp(getSessionKey(key));

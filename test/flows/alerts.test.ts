@@ -39,6 +39,16 @@ test('a start alert fires at the start time', async () => {
   ]);
 });
 
+test('a 00:00 alert survives the reschedule at midnight', async () => {
+  const driver = new StateDriver().addSession({ date: TOMORROW, startTime: '00:00' });
+  const { alertScheduler } = await renderApp({ driver, time: '23:59' });
+  await openSettings();
+  await toggleSwitch('All alerts');
+  await advanceMinutes(1);
+  await advanceTimers(1000);
+  expect(alertScheduler.fireDueAlerts(Date.now())).toHaveLength(1);
+});
+
 test('a 19:00 session completed at 18:00 fires no alert', async () => {
   const { alertScheduler } = await renderWithAlertsOn();
   await runMathSession(30);

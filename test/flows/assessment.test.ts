@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { TODAY } from '../support/builders';
+import { LAST_MONDAY, TODAY } from '../support/builders';
 import { readStoredState, renderApp } from '../support/renderApp';
 import { StateDriver } from '../support/StateDriver';
 import {
@@ -7,6 +7,7 @@ import {
   fillField,
   getButton,
   listSharedTexts,
+  openTab,
   pressAndroidBack,
   pressButton,
   runMathSession,
@@ -118,4 +119,14 @@ describe('the result of an unrated session', () => {
     await pressButton('Clear record');
     expect(await readStoredSession(services)).toMatchObject({ status: 'pending', score: null });
   });
+});
+
+test('clearing the result of a projected session returns to Stamps', async () => {
+  await renderApp({ driver: new StateDriver().saveTemplate().recordSession(LAST_MONDAY) });
+  await openTab('Stamps');
+  await chooseOption('This month');
+  await pressButton(/March 22/);
+  await pressButton('Clear record');
+  await pressButton('Clear record');
+  expect(screen.getByText('March 2027 · 0 stamps')).toBeOnTheScreen();
 });

@@ -23,6 +23,11 @@ function createServicesWithReadError() {
 }
 
 test.each([
+  [
+    'a missing root row',
+    () => createServicesWithRows({ [ROOT_KEY]: null }),
+    'Your diary didn’t open',
+  ],
   ['a rejected read', createServicesWithReadError, 'Your diary didn’t open'],
   [
     'an unparsable root row',

@@ -122,3 +122,8 @@ test.each([
   await pressButton('Back');
   expect(getButton(/In progress/)).toHaveAccessibleName(expectedName);
 });
+
+test('Pause is disabled at 0 seconds, so a double tap on Start keeps the run active', async () => {
+  await startMath();
+  expect(getButton('Pause')).toBeDisabled();
+});

@@ -5,9 +5,10 @@ import {
   listUnskippedSessions,
 } from '../../src/domain/dayRecords';
 import { computeDayScore, summarizeDay } from '../../src/domain/statistics';
+import { createId } from '../../src/store/createId';
 import { rootReducer } from '../../src/store/rootReducer';
 import { clockSynced } from '../../src/store/sharedActions';
-import { createId, resultSaved, sessionAdded, templateSaved } from '../../src/store/studySlice';
+import { resultSaved, sessionAdded, templateSaved } from '../../src/store/studySlice';
 import { toTimestamp } from '../../src/utils/dates';
 import { buildDetails, buildTemplate, getTemplateSessionKey, TODAY } from './builders';
 

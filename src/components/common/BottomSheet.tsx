@@ -68,12 +68,12 @@ export function BottomSheet({
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
       {/* On Android, gestures inside a Modal need their own root view. */}
-      <GestureHandlerRootView style={[styles.root, isClosing && styles.inert]}>
+      <GestureHandlerRootView style={styles.root}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          style={styles.root}
+          style={[styles.root, isClosing && styles.inert]}
         >
           <Pressable
             role="button"

@@ -9,13 +9,16 @@ interface ConfirmSheetProps extends Omit<ConfirmPanelProps, 'onCancel'> {
 
 /** A sheet with one question. The chosen action runs after the sheet has closed. */
 export function ConfirmSheet({ choices, onClose, ...panelProps }: ConfirmSheetProps): ReactElement {
-  const { isClosing, close, closeThen } = useSheetExit(onClose);
+  const { isClosing, closeSheet, closeSheetThen } = useSheetExit(onClose);
   return (
-    <BottomSheet isClosing={isClosing} onDismiss={close}>
+    <BottomSheet isClosing={isClosing} onDismiss={closeSheet}>
       <ConfirmPanel
         {...panelProps}
-        choices={choices.map((choice) => ({ ...choice, onPress: () => closeThen(choice.onPress) }))}
-        onCancel={close}
+        choices={choices.map((choice) => ({
+          ...choice,
+          onPress: () => closeSheetThen(choice.onPress),
+        }))}
+        onCancel={closeSheet}
       />
     </BottomSheet>
   );

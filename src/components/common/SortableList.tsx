@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
@@ -7,8 +7,12 @@ import { useServices } from '../../context/ServicesContext';
 import { scrollStyles } from './ScrollArea';
 import { type RenderSortableItem, SortableRow } from './SortableRow';
 
-/** Larger than the scroll slop of both platforms, so that a swipe scrolls instead of dragging. */
-const DRAG_ACTIVATION_DISTANCE = 16;
+const DRAG_ACTIVATION_DISTANCE = 2;
+/**
+ * Longer than any swipe, so the pan gesture activates only after a long press. Otherwise it competes
+ * with scrolling, and the library applies the offset of the last swipe to the next drag.
+ */
+const IDLE_ACTIVATION_DISTANCE = 10_000;
 /** About one screen of rows. The rest render after the first frame. */
 const INITIAL_ROW_COUNT = 7;
 
@@ -35,6 +39,7 @@ export function SortableList<Item extends { id: string }>({
 }: SortableListProps<Item>): ReactElement {
   const { haptics } = useServices();
   const listRef = useRef<FlatList<Item>>(null);
+  const [isDragging, setIsDragging] = useState(false);
 
   const moveItem = useLatestCallback((fromIndex: number, toIndex: number) => {
     if (fromIndex === toIndex || !items[fromIndex] || !items[toIndex]) return;
@@ -43,6 +48,16 @@ export function SortableList<Item extends { id: string }>({
     orderedIds.splice(toIndex, 0, ...movedIds);
     onReorder(orderedIds);
   });
+
+  function beginDrag(): void {
+    setIsDragging(true);
+    haptics.playImpact();
+  }
+
+  function endDrag(fromIndex: number, toIndex: number): void {
+    setIsDragging(false);
+    moveItem(fromIndex, toIndex);
+  }
 
   function scrollToExpandedItem(): void {
     const index = items.findIndex((item) => item.id === expandedId);
@@ -65,11 +80,11 @@ export function SortableList<Item extends { id: string }>({
           onMove={moveItem}
         />
       )}
-      onDragBegin={() => haptics.playImpact()}
-      onDragEnd={({ from, to }) => moveItem(from, to)}
+      onDragBegin={beginDrag}
+      onDragEnd={({ from, to }) => endDrag(from, to)}
       onContentSizeChange={scrollToExpandedItem}
       onScrollToIndexFailed={() => listRef.current?.scrollToEnd()}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      activationDistance={isDragging ? DRAG_ACTIVATION_DISTANCE : IDLE_ACTIVATION_DISTANCE}
       alwaysBounceVertical={false}
       initialNumToRender={INITIAL_ROW_COUNT}
       ListHeaderComponent={header}

@@ -24,7 +24,7 @@ interface SortableRowProps<Item> {
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 
-function Row<Item>({
+function SortableRowContent<Item>({
   item,
   index,
   isLast,
@@ -53,7 +53,7 @@ function Row<Item>({
 }
 
 // The assertion keeps the type parameter, which memo() drops.
-export const SortableRow = memo(Row) as typeof Row;
+export const SortableRow = memo(SortableRowContent) as typeof SortableRowContent;
 
 const useStyles = createThemedStyles((colors) => ({
   row: { borderRadius: radius.card, marginBottom: spacing.sm },

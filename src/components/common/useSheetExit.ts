@@ -4,16 +4,16 @@ export const SHEET_EXIT_MS = 180;
 
 export interface SheetExit {
   isClosing: boolean;
-  close: () => void;
+  closeSheet: () => void;
   /** Closes the sheet, then runs `action`, such as navigation. */
-  closeThen: (action: () => void) => void;
+  closeSheetThen: (action: () => void) => void;
 }
 
 /** Delays `onClose`, which unmounts the sheet, until its exit animation has ended. */
 export function useSheetExit(onClose: () => void): SheetExit {
   const [isClosing, setIsClosing] = useState(false);
 
-  function closeThen(action?: () => void): void {
+  function closeSheetThen(action?: () => void): void {
     if (isClosing) return;
     setIsClosing(true);
     setTimeout(() => {
@@ -22,5 +22,5 @@ export function useSheetExit(onClose: () => void): SheetExit {
     }, SHEET_EXIT_MS);
   }
 
-  return { isClosing, close: () => closeThen(), closeThen };
+  return { isClosing, closeSheet: () => closeSheetThen(), closeSheetThen };
 }

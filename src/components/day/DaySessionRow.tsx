@@ -108,7 +108,7 @@ export function DaySessionRow({
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row' },
   main: { paddingRight: spacing.md, paddingVertical: spacing.sm },
-  afterShareButton: { marginLeft: spacing.xxxl },
+  afterShareButton: { marginLeft: spacing.xxl },
   shareButton: { position: 'absolute', right: spacing.md + DISCLOSURE_ICON_SIZE + spacing.sm },
   actions: {
     flexDirection: 'row',

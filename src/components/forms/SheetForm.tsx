@@ -26,7 +26,7 @@ export function SheetForm({
   children,
 }: SheetFormProps): ReactElement {
   const { t } = useTranslation();
-  const { isConfirming, setIsDirty, discard, keepEditing } = guard;
+  const { isConfirming, setIsDirty, requestDiscard, discardChanges, keepEditing } = guard;
   useOpenFormRegistration();
   useEffect(() => {
     setIsDirty(isDirty);
@@ -42,14 +42,14 @@ export function SheetForm({
         <Footer>
           <InlineNote message={t('form.discardTitle')} />
           <ButtonRow>
-            <Button label={t('form.discardConfirm')} variant="danger" onPress={discard} />
             <Button label={t('form.discardDismiss')} variant="inset" onPress={keepEditing} />
+            <Button label={t('form.discardConfirm')} variant="danger" onPress={discardChanges} />
           </ButtonRow>
         </Footer>
       ) : (
         <Footer>
           <ButtonRow>
-            <Button label={t('actions.cancel')} variant="secondary" onPress={discard} />
+            <Button label={t('actions.cancel')} variant="secondary" onPress={requestDiscard} />
             <Button label={t('actions.save')} onPress={onSubmit} />
           </ButtonRow>
         </Footer>

@@ -6,7 +6,7 @@ export interface DiscardGuard {
   setIsDirty: (isDirty: boolean) => void;
   /** Discards at once if the form is unchanged, and otherwise asks first. */
   requestDiscard: () => void;
-  discard: () => void;
+  discardChanges: () => void;
   keepEditing: () => void;
 }
 
@@ -14,7 +14,7 @@ export function useDiscardGuard(onDiscard: () => void): DiscardGuard {
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function discard(): void {
+  function discardChanges(): void {
     setIsConfirming(false);
     onDiscard();
   }
@@ -22,8 +22,8 @@ export function useDiscardGuard(onDiscard: () => void): DiscardGuard {
   return {
     isConfirming,
     setIsDirty,
-    requestDiscard: () => (isDirty ? setIsConfirming(true) : discard()),
-    discard,
+    requestDiscard: () => (isDirty ? setIsConfirming(true) : discardChanges()),
+    discardChanges,
     keepEditing: () => setIsConfirming(false),
   };
 }

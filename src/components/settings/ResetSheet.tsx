@@ -15,7 +15,7 @@ interface ResetSheetProps {
 /** Asks twice before `onReset`. */
 export function ResetSheet({ onReset, onClose }: ResetSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { isClosing, close, closeThen } = useSheetExit(onClose);
+  const { isClosing, closeSheet, closeSheetThen } = useSheetExit(onClose);
   const [step, setStep] = useState<'first' | 'secondDisabled' | 'second'>('first');
 
   function showSecondQuestion(): void {
@@ -24,13 +24,13 @@ export function ResetSheet({ onReset, onClose }: ResetSheetProps): ReactElement 
   }
 
   return (
-    <BottomSheet isClosing={isClosing} onDismiss={close}>
+    <BottomSheet isClosing={isClosing} onDismiss={closeSheet}>
       {step === 'first' ? (
         <ConfirmPanel
           title={t('reset.firstTitle')}
           body={t('reset.firstBody')}
           choices={[{ label: t('actions.continue'), onPress: showSecondQuestion }]}
-          onCancel={close}
+          onCancel={closeSheet}
         />
       ) : (
         <ConfirmPanel
@@ -40,10 +40,10 @@ export function ResetSheet({ onReset, onClose }: ResetSheetProps): ReactElement 
             {
               label: t('reset.confirm'),
               isDisabled: step === 'secondDisabled',
-              onPress: () => closeThen(onReset),
+              onPress: () => closeSheetThen(onReset),
             },
           ]}
-          onCancel={close}
+          onCancel={closeSheet}
         />
       )}
     </BottomSheet>

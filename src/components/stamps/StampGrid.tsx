@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs / 2,
-    width: `${100 / COLUMN_COUNT}%`,
+    // With exactly 20%, Yoga's rounding wraps the fifth cell at some pixel densities.
+    width: `${99.95 / COLUMN_COUNT}%`,
   },
 });

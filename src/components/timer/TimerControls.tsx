@@ -39,10 +39,17 @@ export function TimerControls({
       </>
     );
   }
+  // Pause takes the position of Start. It is disabled at 0 s, so a double tap does not pause.
   return (
     <ButtonRow>
       {isTimerActive(session) ? (
-        <Button label={t('timer.pause')} icon="pause" variant="secondary" onPress={onPause} />
+        <Button
+          label={t('timer.pause')}
+          icon="pause"
+          variant="secondary"
+          isDisabled={isAtZero}
+          onPress={onPause}
+        />
       ) : (
         <Button label={t('timer.resume')} icon="play" variant="secondary" onPress={onStart} />
       )}

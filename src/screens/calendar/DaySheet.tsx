@@ -21,7 +21,7 @@ export function DaySheet({ date, onClose }: DaySheetProps): ReactElement {
   const today = useAppSelector(selectToday);
   const sessions = useAppSelector((state) => selectUnskippedSessions(state, date));
   const [step, setStep] = useState<DayStep | null>(null);
-  const { isClosing, close } = useSheetExit(onClose);
+  const { isClosing, closeSheet } = useSheetExit(onClose);
   const guard = useDiscardGuard(showList);
 
   function showList(): void {
@@ -37,9 +37,11 @@ export function DaySheet({ date, onClose }: DaySheetProps): ReactElement {
     );
   }
 
-  const header = <DayHeader summary={summarizeDay(date, sessions)} today={today} onClose={close} />;
+  const header = (
+    <DayHeader summary={summarizeDay(date, sessions)} today={today} onClose={closeSheet} />
+  );
   return (
-    <BottomSheet isClosing={isClosing} onDismiss={close} header={header}>
+    <BottomSheet isClosing={isClosing} onDismiss={closeSheet} header={header}>
       <WriteErrorNote />
       <DaySessionList date={date} today={today} sessions={sessions} onOpenStep={setStep} />
     </BottomSheet>

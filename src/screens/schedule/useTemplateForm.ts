@@ -11,10 +11,11 @@ import { MAX_SESSIONS_PER_DAY } from '../../constants/limits';
 import { findFullDate, findFullWeekday, findTemplate } from '../../domain/schedule';
 import { getSessionDetails } from '../../domain/sessionGeneration';
 import { formatDate, formatWeekday } from '../../i18n/formatters';
+import { createId } from '../../store/createId';
 import { useAppStore } from '../../store/hooks';
 import type { RootState } from '../../store/rootReducer';
 import { selectToday } from '../../store/selectors';
-import { createId, templateSaved } from '../../store/studySlice';
+import { templateSaved } from '../../store/studySlice';
 import type { StackRoutes } from '../../types/navigation';
 import type { StudyState, TemplateDetails } from '../../types/state';
 
@@ -27,7 +28,7 @@ function buildDefaultValues(study: StudyState, params: RouteParams): TemplateFor
   return { ...toFormValues(getSessionDetails(study.subjects, template)), weekdays, active };
 }
 
-/** Returns the name of a weekday or date that has no room for `details`. */
+/** Returns the name of a weekday or date on which `details` would exceed MAX_SESSIONS_PER_DAY. */
 function findFullDayName(t: TFunction, state: RootState, details: TemplateDetails): string | null {
   const weekday = findFullWeekday(state.study, details);
   if (weekday !== undefined) return formatWeekday(t, weekday, 'long');

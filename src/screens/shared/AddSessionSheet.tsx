@@ -26,8 +26,8 @@ export function AddSessionSheet({
 }: AddSessionSheetProps): ReactElement {
   const { t } = useTranslation();
   const [step, setStep] = useState(initialStep);
-  const { isClosing, close, closeThen } = useSheetExit(onClose);
-  const guard = useDiscardGuard(close);
+  const { isClosing, closeSheet, closeSheetThen } = useSheetExit(onClose);
+  const guard = useDiscardGuard(closeSheet);
   const header =
     step === 'form' ? (
       <SheetHeader title={t('today.addOneOff')} />
@@ -37,11 +37,11 @@ export function AddSessionSheet({
   return (
     <BottomSheet isClosing={isClosing} onDismiss={guard.requestDiscard} header={header}>
       {step === 'form' ? (
-        <AddSessionForm date={today} guard={guard} onDone={close} />
+        <AddSessionForm date={today} guard={guard} onDone={closeSheet} />
       ) : (
         <Footer>
           <AddSessionChoices
-            onAddTemplate={() => closeThen(onAddTemplate)}
+            onAddTemplate={() => closeSheetThen(onAddTemplate)}
             onAddOneOff={() => setStep('form')}
           />
         </Footer>

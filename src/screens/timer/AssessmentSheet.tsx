@@ -41,7 +41,7 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const hasWriteFailed = useAppSelector((state) => state.runtime.hasWriteFailed);
-  const { isClosing, close, closeThen } = useSheetExit(onClose);
+  const { isClosing, closeSheet, closeSheetThen } = useSheetExit(onClose);
   const { shareSession, shareError } = useShare();
   const [elapsedSec] = useState(() => computeElapsedSec(session, Date.now()));
   const isCapped = elapsedSec === MAX_RUN_SEC;
@@ -54,7 +54,7 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
   const isSaved =
     session.emoticon === draft.emoticon && session.actualSec === draft.actualSec && !hasWriteFailed;
 
-  function saveThen(action: () => void): void {
+  function saveResultThen(action: () => void): void {
     if (isClosing || !hasValidMinutes) return;
     dispatch(resultSaved(session, draft));
     action();
@@ -62,14 +62,14 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
 
   function resumeRun(): void {
     dispatch(timerStarted(session));
-    close();
+    closeSheet();
   }
 
   const subtitle = joinWithDot([draft.subjectName, draft.label, formatTimeProgress(t, draft)]);
   return (
     <BottomSheet
       isClosing={isClosing}
-      onDismiss={() => saveThen(close)}
+      onDismiss={() => saveResultThen(closeSheet)}
       header={<SheetHeader title={t('assessment.title')} subtitle={subtitle} />}
     >
       <WriteErrorNote />
@@ -114,12 +114,12 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
             icon="share-social-outline"
             variant="secondary"
             isDisabled={isIncomplete}
-            onPress={() => saveThen(() => shareSession(draft))}
+            onPress={() => saveResultThen(() => shareSession(draft))}
           />
           <Button
             label={t('actions.save')}
             isDisabled={isIncomplete}
-            onPress={() => saveThen(() => closeThen(onSaved))}
+            onPress={() => saveResultThen(() => closeSheetThen(onSaved))}
           />
         </ButtonRow>
       </Footer>

@@ -11,15 +11,15 @@ interface RecordSheetProps {
 }
 
 export function RecordSheet({ session, onClose }: RecordSheetProps): ReactElement {
-  const { isClosing, close } = useSheetExit(onClose);
-  const guard = useDiscardGuard(close);
+  const { isClosing, closeSheet } = useSheetExit(onClose);
+  const guard = useDiscardGuard(closeSheet);
   return (
     <BottomSheet
       isClosing={isClosing}
       onDismiss={guard.requestDiscard}
       header={<RecordSessionHeader session={session} />}
     >
-      <RecordSessionForm session={session} guard={guard} onDone={close} />
+      <RecordSessionForm session={session} guard={guard} onDone={closeSheet} />
     </BottomSheet>
   );
 }

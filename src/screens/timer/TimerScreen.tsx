@@ -1,21 +1,14 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
-import { EmptyState } from '../../components/common/EmptyState';
-import { ScrollArea } from '../../components/common/ScrollArea';
-import { PendingStamp } from '../../components/stamps/Stamp';
+import { type ReactElement, useEffect } from 'react';
 import { findSession } from '../../domain/dayRecords';
 import { useSheetState } from '../../hooks/useSheetState';
 import { useAppSelector } from '../../store/hooks';
 import type { StackScreenProps } from '../../types/navigation';
-import { ScreenLayout } from '../shared/ScreenLayout';
 import { ResultView } from './ResultView';
 import { RunView } from './RunView';
 import { TimerSheet, type TimerSheetName } from './TimerSheet';
 
 /** Shows a session's timer, or its result once it is done. */
-export function TimerScreen({ navigation, route }: StackScreenProps<'Timer'>): ReactElement {
-  const { t } = useTranslation();
+export function TimerScreen({ navigation, route }: StackScreenProps<'Timer'>): ReactElement | null {
   const session = useAppSelector((state) => findSession(state.study, route.params));
   const [sheetName, setSheetName] = useSheetState<TimerSheetName>(
     route.params.hasRunConflict ? 'runConflict' : null,
@@ -25,22 +18,12 @@ export function TimerScreen({ navigation, route }: StackScreenProps<'Timer'>): R
     navigation.goBack();
   }
 
-  if (!session || session.status === 'skipped') {
-    return (
-      <ScreenLayout title={t('timer.title')} onBack={goBack}>
-        <ScrollArea>
-          <EmptyState
-            illustration={<PendingStamp size={96} icon="help" />}
-            title={t('timer.missingTitle')}
-            body={t('timer.missingBody')}
-          >
-            <Button label={t('actions.close')} variant="secondary" onPress={goBack} />
-          </EmptyState>
-        </ScrollArea>
-      </ScreenLayout>
-    );
-  }
+  // Clearing the record of a projected session removes the session.
+  useEffect(() => {
+    if (!session) navigation.goBack();
+  }, [navigation, session]);
 
+  if (!session) return null;
   return (
     <>
       {session.status === 'done' && sheetName !== 'assessment' ? (

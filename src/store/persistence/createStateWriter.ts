@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { INITIAL_STATE } from '../../domain/initialState';
 import type { KeyValueStorage } from '../../types/services';
 import type { PersistedState } from '../../types/state';
-import type { StorageSnapshot } from './readSnapshot';
+import { EMPTY_SNAPSHOT, type StorageSnapshot } from './readSnapshot';
 import { getPartitionKey, ROOT_KEY, type RootRow, SCHEMA_VERSION } from './storageFormat';
 import { removeRowsExcept } from './storageRows';
 
@@ -12,9 +12,26 @@ function isSameState(first: PersistedState, second: PersistedState): boolean {
   return PERSISTED_KEYS.every((key) => first[key] === second[key]);
 }
 
+function serializeRootRow({ state, partitionKeys, revision }: StorageSnapshot): string {
+  const { subjects, templates, generatedThrough } = state.study;
+  const { settings, scheduledAlerts } = state;
+  const root: RootRow = {
+    schemaVersion: SCHEMA_VERSION,
+    revision,
+    partitionKeys,
+    subjects,
+    templates,
+    generatedThrough,
+    settings,
+    scheduledAlerts,
+  };
+  return JSON.stringify(root);
+}
+
 /**
  * Returns a function that stores a state atomically. Changed months go to new rows, and replacing
  * the root row commits them, so an interruption leaves either the old state or the new one.
+ * The root row is created first and removed last, so partitions without it indicate damage.
  * Calls must not overlap.
  */
 export function createStateWriter(
@@ -28,9 +45,11 @@ export function createStateWriter(
 
   async function commitState(state: PersistedState): Promise<void> {
     revision += 1;
-    const { months, ...unpartitioned } = state.study;
+    if (isEqual(committed.state, INITIAL_STATE) && (await storage.getItem(ROOT_KEY)) === null) {
+      await storage.setItem(ROOT_KEY, serializeRootRow(EMPTY_SNAPSHOT));
+    }
     const partitionKeys: RootRow['partitionKeys'] = {};
-    for (const [month, partition] of Object.entries(months)) {
+    for (const [month, partition] of Object.entries(state.study.months)) {
       let key = committed.partitionKeys[month];
       if (key === undefined || partition !== committed.state.study.months[month]) {
         key = getPartitionKey(month, revision);
@@ -38,17 +57,7 @@ export function createStateWriter(
       }
       partitionKeys[month] = key;
     }
-
-    const root: RootRow = {
-      schemaVersion: SCHEMA_VERSION,
-      revision,
-      partitionKeys,
-      ...unpartitioned,
-      settings: state.settings,
-      scheduledAlerts: state.scheduledAlerts,
-    };
-    if (isEqual(state, INITIAL_STATE)) await storage.removeItem(ROOT_KEY);
-    else await storage.setItem(ROOT_KEY, JSON.stringify(root));
+    await storage.setItem(ROOT_KEY, serializeRootRow({ state, partitionKeys, revision }));
     committed = { state, partitionKeys, revision };
   }
 
@@ -56,5 +65,6 @@ export function createStateWriter(
     const hasFailedCommit = revision !== committed.revision;
     if (hasFailedCommit || !isSameState(state, committed.state)) await commitState(state);
     await removeRowsExcept(storage, [ROOT_KEY, ...Object.values(committed.partitionKeys)]);
+    if (isEqual(state, INITIAL_STATE)) await storage.removeItem(ROOT_KEY);
   };
 }

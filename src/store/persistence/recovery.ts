@@ -3,7 +3,6 @@ import { STORAGE_DUMP_FORMAT } from '../../types/backup';
 import type { KeyValueStorage, Services } from '../../types/services';
 import { toDateKey } from '../../utils/dates';
 import { readSnapshot } from './readSnapshot';
-import { ROOT_KEY } from './storageFormat';
 import { listRowKeys, removeRowsExcept } from './storageRows';
 
 /** Serializes each row verbatim, with null for an unreadable one. Rejects if none is readable. */
@@ -30,9 +29,8 @@ export async function exportStorage(services: Services, now: number): Promise<vo
   }
 }
 
-/** Resets without a store. The root row goes first, so it never refers to a removed partition. */
+/** Resets without a store. */
 export async function eraseStorage(services: Services): Promise<void> {
-  await services.storage.removeItem(ROOT_KEY);
   await removeRowsExcept(services.storage, []);
   await services.backupFiles.deleteExportedFiles();
 }
