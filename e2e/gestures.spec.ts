@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { buildTenSessionsPerDay } from './states/builders';
 import { AppDriver, TODAY } from './support/AppDriver';
 
 const LISTS = [
@@ -39,13 +40,26 @@ test('swiping the self-assessment down saves the session unrated', async ({ page
 
 test('a long press after a swipe leaves the list usable', async ({ page }) => {
   const row = page.getByTestId('session-row').nth(3);
-  const { x, y } = await row.boundingBox();
-  await page.mouse.move(x + 40, y + 30);
+  await page.getByText('2 of 5 done').hover();
   await page.mouse.down();
-  await page.mouse.move(x + 40, y - 100, { steps: 3 });
+  await page.mouse.move(195, 260, { steps: 10 });
   await page.mouse.up();
   await row.click({ delay: 1000 });
 
   await row.click();
   await expect(page.getByRole('heading', { name: 'Science' })).toBeVisible();
+});
+
+test('two opposite drags in a scrolled list restore its order', async ({ page }) => {
+  await app.launch({ state: buildTenSessionsPerDay() });
+  const rows = page.getByTestId('session-row');
+  await rows.nth(9).scrollIntoViewIfNeeded();
+  const initialTexts = await rows.allTextContents();
+
+  await app.startDrag(rows.nth(6), rows.nth(5));
+  await page.mouse.up();
+  await expect(rows.nth(5)).toHaveText(initialTexts[6]);
+  await app.startDrag(rows.nth(5), rows.nth(6));
+  await page.mouse.up();
+  await expect(rows).toHaveText(initialTexts);
 });

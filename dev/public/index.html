@@ -28,6 +28,13 @@
         outline: none;
       }
 
+      /* measureLayout ignores the scroll offset on a phone. react-native-web subtracts it for each
+         offset parent, which misplaces a row dragged in a scrolled list. */
+      [data-testid='sortable-list'] {
+        position: static !important;
+        transform: none !important;
+      }
+
       /* The transform makes the frame the containing block of fixed-position modals. */
       @media (min-width: 600px) {
         html {

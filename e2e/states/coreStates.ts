@@ -34,6 +34,11 @@ export const CORE_STATES: ScreenState[] = [
   },
 
   { name: 'today-empty', buildState: buildEmptyState },
+  {
+    name: 'today-unscheduled',
+    buildState: (demo) =>
+      mapTodaySessions(buildNewTimetable(demo), (session) => ({ ...session, status: 'skipped' })),
+  },
   { name: 'today-pending', buildState: buildNewTimetable },
   { name: 'today-running' },
   {

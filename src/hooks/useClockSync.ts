@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { computeElapsedMs, MAX_RUN_MS } from '../domain/timer';
+import { isRunCapped } from '../domain/timer';
 import { useAppStore } from '../store/hooks';
 import type { RootState } from '../store/rootReducer';
 import { selectActiveRun, selectToday } from '../store/selectors';
@@ -13,8 +13,8 @@ const POLL_INTERVAL_MS = 1000;
 
 function isStateStale(state: RootState, now: number): boolean {
   const activeRun = selectActiveRun(state);
-  const isRunCapped = activeRun !== undefined && computeElapsedMs(activeRun, now) === MAX_RUN_MS;
-  return isRunCapped || toDateKey(now) !== selectToday(state);
+  if (activeRun && isRunCapped(activeRun, now)) return true;
+  return toDateKey(now) !== selectToday(state);
 }
 
 /** Keeps the store in step with the wall clock, and writes it out when the app is backgrounded. */

@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { LOOKAHEAD_DAYS } from '../constants/limits';
 import { buildCalendarWeeks } from '../domain/calendar';
 import { getDay, listUnskippedSessions } from '../domain/dayRecords';
 import { listProjectedSessions } from '../domain/sessionGeneration';
@@ -12,7 +13,7 @@ import {
 import { isTimerActive } from '../domain/timer';
 import type { RunningSession, Session } from '../types/entities';
 import type { MonthPartition, StudyState } from '../types/state';
-import { type DateKey, getMonthKey, type MonthKey } from '../utils/dates';
+import { addDays, type DateKey, getMonthKey, listDates, type MonthKey } from '../utils/dates';
 import { listOpenRuns } from './openRuns';
 import type { RootState } from './rootReducer';
 
@@ -35,6 +36,13 @@ export const selectUnskippedSessions = (state: RootState, date: DateKey): Sessio
 export const selectProjectedSessions = createSelector(
   [selectStudy, (_: RootState, date: DateKey) => date, selectToday],
   listProjectedSessions,
+);
+
+/** Returns the first date after today that has an unskipped session, within LOOKAHEAD_DAYS. */
+export const selectNextSessionDate = createSelector([selectStudy, selectToday], (study, today) =>
+  listDates(addDays(today, 1), addDays(today, LOOKAHEAD_DAYS)).find(
+    (date) => listUnskippedSessions(getDay(study, date)).length > 0,
+  ),
 );
 
 const selectOpenRuns = createSelector([selectMonths], listOpenRuns);

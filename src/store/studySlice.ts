@@ -13,7 +13,7 @@ import { deleteTemplate, reorderTemplates, saveTemplate } from '../domain/schedu
 import { getSessionKey } from '../domain/session';
 import { generateDueSessions, generateOpenedDate } from '../domain/sessionGeneration';
 import { clearRecordedTime, saveResult } from '../domain/sessionResults';
-import { computeElapsedMs, MAX_RUN_MS, pauseTimer, startTimer } from '../domain/timer';
+import { canStartTimer, isRunCapped, pauseTimer, startTimer } from '../domain/timer';
 import type {
   DetailsEdit,
   SessionDetails,
@@ -77,17 +77,14 @@ function pauseRuns(study: StudyState, runs: SessionKey[], now: number): StudySta
 
 /** Starts one run and pauses every other, so that at most one is active. */
 function startExclusiveRun(study: StudyState, edit: SessionEdit): StudyState {
-  const status = findSession(study, edit)?.status;
-  if (status !== 'pending' && status !== 'running') return study;
-  const otherRuns = listOpenRuns(study.months).filter((run) => run.id !== edit.id);
-  const paused = pauseRuns(study, otherRuns, edit.now);
+  const target = findSession(study, edit);
+  if (!target || !canStartTimer(target)) return study;
+  const paused = pauseRuns(study, listOpenRuns(study.months), edit.now);
   return updateSession(paused, edit, (session) => startTimer(session, edit.now));
 }
 
 function applyClock(study: StudyState, now: number): StudyState {
-  const cappedRuns = listOpenRuns(study.months).filter(
-    (run) => computeElapsedMs(run, now) === MAX_RUN_MS,
-  );
+  const cappedRuns = listOpenRuns(study.months).filter((run) => isRunCapped(run, now));
   const paused = pauseRuns(study, cappedRuns, now);
   return study.templates.length === 0 ? paused : generateDueSessions(paused, toDateKey(now));
 }

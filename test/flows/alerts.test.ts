@@ -3,7 +3,13 @@ import { alertSwitchChanged } from '../../src/store/settingsSlice';
 import { toTimestamp } from '../../src/utils/dates';
 import { getTemplateSessionKey, TODAY, TOMORROW } from '../support/builders';
 import { createFakeServices } from '../support/createFakeServices';
-import { emitAppState, flushTimers, renderApp } from '../support/renderApp';
+import {
+  advanceMinutes,
+  advanceTimers,
+  emitAppState,
+  flushTimers,
+  renderApp,
+} from '../support/renderApp';
 import { StateDriver } from '../support/StateDriver';
 import {
   chooseOption,

@@ -123,6 +123,7 @@ describe('after a failed write', () => {
     services = await renderApp({ driver: new StateDriver().addSession() });
     jest.spyOn(services.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
     await pressButton('Start Math (Lecture 1)');
+    await advanceTimers(2000);
   });
 
   test('an inline error is shown', () => {

@@ -79,6 +79,7 @@ test('a run from Monday 23:40 to 00:20 gives Monday 40 minutes', async () => {
   await pressButton(/^Math/);
   await pressButton('Finish');
   await saveRating('Great');
+  await pressButton('Back');
   await openDate(LAST_MONDAY);
   expect(screen.getByText('1 of 2 done · 40 min')).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import {
   chooseOption,
   fillField,
   getButton,
+  listRowNames,
   openDate,
   openTab,
   pressAndroidBack,
@@ -102,4 +103,19 @@ test('Today shows a change that was made in another tab', async () => {
 test('a Korean device gets Korean dates', async () => {
   await renderApp({ language: 'ko' });
   expect(screen.getByText('3월 24일 수요일')).toBeOnTheScreen();
+});
+
+test('an unscheduled Today names the date of the next session', async () => {
+  await renderApp({ driver: new StateDriver().saveTemplate({ weekdays: [5] }) });
+  expect(screen.getByText('Your next session is on Friday, March 26.')).toBeOnTheScreen();
+});
+
+test('the subject of a one-off session is corrected from Today', async () => {
+  await renderApp({ driver: new StateDriver().addSession() });
+  await pressButton('Edit today’s sessions');
+  await pressMathAction('Edit');
+  await fillField('Subject', 'Algebra');
+  await pressButton('Save');
+  await pressButton('Close');
+  expect(listRowNames('session-row')).toEqual(['Algebra (Lecture 1)']);
 });

@@ -17,7 +17,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/theme';
-import { radius, spacing } from '../../theme/tokens';
+import { radius, sizes, spacing } from '../../theme/tokens';
 import { SHEET_EXIT_MS } from './useSheetExit';
 
 const ENTER_TIMING = { duration: 280, easing: Easing.out(Easing.cubic) };
@@ -79,7 +79,10 @@ export function BottomSheet({
             role="button"
             aria-label={t('actions.dismiss')}
             onPress={onDismiss}
-            style={[styles.dismissArea, { minHeight: insets.top + spacing.lg }]}
+            style={[
+              styles.dismissArea,
+              { minHeight: Math.max(insets.top + spacing.lg, sizes.touchTarget) },
+            ]}
           />
           <Animated.View
             onAccessibilityEscape={onDismiss}

@@ -1,7 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { CircularProgress } from 'react-native-circular-progress';
+import { applyOpacity } from '../../theme/colorMath';
 import { useWeekdayColors } from '../../theme/weekdayColors';
 import type { Weekday } from '../../utils/dates';
+
+const TRACK_OPACITY = 0.22;
 
 interface ProgressRingProps extends PropsWithChildren {
   size: number;
@@ -18,14 +21,14 @@ export function ProgressRing({
   fraction,
   children,
 }: ProgressRingProps): ReactElement {
-  const { fill, tint } = useWeekdayColors(weekday);
+  const { fill } = useWeekdayColors(weekday);
   return (
     <CircularProgress
       size={size}
       width={thickness}
       fill={fraction * 100}
       tintColor={fill}
-      backgroundColor={tint}
+      backgroundColor={applyOpacity(fill, TRACK_OPACITY)}
       rotation={0}
       lineCap="round"
     >

@@ -67,6 +67,7 @@ export function SortableList<Item extends { id: string }>({
   return (
     <DraggableFlatList
       ref={listRef}
+      testID="sortable-list"
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, drag, isActive }) => (

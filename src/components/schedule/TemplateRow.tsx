@@ -57,11 +57,16 @@ export function TemplateRow(props: TemplateRowProps): ReactElement {
         style={[rowStyles.main, styles.main]}
       >
         <View style={styles.time}>
-          <AppText variant="bodyBold" color={active ? 'text' : 'textSecondary'} isCompact isNumeric>
-            {startTime ?? target}
+          <AppText
+            variant={startTime === null ? 'smallBold' : 'bodyBold'}
+            color={active ? 'text' : 'textSecondary'}
+            isCompact
+            isNumeric
+          >
+            {startTime ?? t('form.noStartTime')}
           </AppText>
           <AppText variant="caption" color="textSecondary" isCompact>
-            {startTime === null ? t('form.noStartTime') : target}
+            {target}
           </AppText>
         </View>
         <View style={[styles.bar, active && { backgroundColor: WEEKDAY_HUES[weekday].fill }]} />

@@ -7,6 +7,7 @@ import { formatDuration, formatOptionalNumber } from '../../i18n/formatters';
 import { HUES } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import { getWeekday } from '../../utils/dates';
+import { joinWithDot } from '../../utils/text';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -48,14 +49,12 @@ export function DaySummaryCard({
             ? t('today.allDone')
             : t('today.progress', { done: doneCount, total: sessionCount })}
         </AppText>
-        <View style={styles.durations}>
-          <AppText variant="captionBold" color="textSecondary">
-            {t('today.studied', { duration: formatDuration(t, actualSec) })}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('today.planned', { duration: formatDuration(t, targetMin * 60) })}
-          </AppText>
-        </View>
+        <AppText variant="small" color="textSecondary" style={styles.durations}>
+          {joinWithDot([
+            t('today.studied', { duration: formatDuration(t, actualSec) }),
+            t('today.planned', { duration: formatDuration(t, targetMin * 60) }),
+          ])}
+        </AppText>
         {streakDayCount > 0 && (
           <Badge
             icon="flame"
@@ -69,14 +68,8 @@ export function DaySummaryCard({
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg, padding: spacing.lg },
+  card: { alignItems: 'center', flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
   score: { marginVertical: -spacing.xs },
   details: { alignItems: 'flex-start', flex: 1, gap: spacing.xs },
-  durations: {
-    alignSelf: 'stretch',
-    columnGap: spacing.sm,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginBottom: spacing.xs,
-  },
+  durations: { fontSize: 13, marginBottom: spacing.xs },
 });

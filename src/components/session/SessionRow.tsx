@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatSessionName } from '../../domain/session';
-import { isTimerActive } from '../../domain/timer';
+import { canStartTimer, isTimerActive } from '../../domain/timer';
 import type { Session } from '../../types/entities';
 import type { DateKey } from '../../utils/dates';
 import { Card } from '../common/Card';
@@ -28,7 +28,7 @@ function RowAction({ session, onOpen, onStart, onShare }: SessionRowProps): Reac
   const { t } = useTranslation();
   const name = formatSessionName(session);
   if (session.status === 'done') return <ShareSessionButton session={session} onPress={onShare} />;
-  if (isTimerActive(session)) {
+  if (!canStartTimer(session)) {
     const label = t('session.openTimer', { name });
     return (
       <IconButton

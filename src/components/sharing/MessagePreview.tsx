@@ -9,14 +9,20 @@ import { Button } from '../common/Button';
 const COLLAPSED_LINE_COUNT = 4;
 const MAX_UNCOLLAPSED_LINE_COUNT = 6;
 
-interface MessagePreviewProps {
-  message: string;
-  /** Shows `message` as a hint, for when there is nothing to send yet. */
-  isPlaceholder?: boolean;
+/** Has the height of a one-line preview, so that the layout does not move when one replaces it. */
+export function MessagePlaceholder({ hint }: { hint: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.preview, styles.placeholder]}>
+      <AppText variant="small" color="textSecondary" isCentered>
+        {hint}
+      </AppText>
+    </View>
+  );
 }
 
 /** Shows `message` in a chat bubble. A long message starts collapsed. */
-export function MessagePreview({ message, isPlaceholder }: MessagePreviewProps): ReactElement {
+export function MessagePreview({ message }: { message: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -29,12 +35,8 @@ export function MessagePreview({ message, isPlaceholder }: MessagePreviewProps):
       <AppText variant="caption" color="textSecondary">
         {t('sharing.preview')}
       </AppText>
-      <View style={[styles.bubble, isPlaceholder && styles.placeholder]}>
-        <AppText
-          testID="message-preview"
-          color={isPlaceholder ? 'textSecondary' : 'onFill'}
-          style={styles.message}
-        >
+      <View style={styles.bubble}>
+        <AppText testID="message-preview" color="onFill" style={styles.message}>
           {isCollapsed ? lines.slice(0, COLLAPSED_LINE_COUNT).join('\n') : message}
         </AppText>
       </View>
@@ -70,7 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  placeholder: { backgroundColor: colors.surface },
+  placeholder: { justifyContent: 'center', minHeight: 86 },
   message: { fontSize: 13, lineHeight: 22 },
   toggle: { marginVertical: -spacing.sm },
 }));

@@ -20,7 +20,7 @@ const ZERO_BAR_HEIGHT = 3;
 const BAR_WIDTH_FRACTION = 0.66;
 const AXIS_SCORES = [100, 50, 0];
 const AXIS_WIDTH = 28;
-const DATE_LABEL_COUNT = 7;
+const MAX_DATE_LABEL_COUNT = 14;
 const DATE_LABEL_WIDTH = 28;
 const UNSELECTED_OPACITY = 0.35;
 
@@ -65,7 +65,7 @@ function Bars({ points, selectedDate }: TrendChartProps): ReactElement {
 }
 
 function DateLabels({ points, today }: TrendChartProps): ReactElement {
-  const interval = points.length / DATE_LABEL_COUNT;
+  const interval = Math.ceil(points.length / MAX_DATE_LABEL_COUNT);
   return (
     <View aria-hidden style={styles.dateLabels}>
       {points.map(
@@ -135,5 +135,10 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1 },
   dateLabels: { height: typography.caption.lineHeight, marginTop: spacing.xs },
-  dateLabel: { marginLeft: -DATE_LABEL_WIDTH / 2, position: 'absolute', width: DATE_LABEL_WIDTH },
+  dateLabel: {
+    fontSize: 11,
+    marginLeft: -DATE_LABEL_WIDTH / 2,
+    position: 'absolute',
+    width: DATE_LABEL_WIDTH,
+  },
 });

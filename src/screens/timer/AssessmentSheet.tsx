@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { BottomSheet } from '../../components/common/BottomSheet';
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
+import { Chip } from '../../components/common/Chip';
 import { Footer } from '../../components/common/Footer';
 import { InlineNote } from '../../components/common/InlineNote';
 import { ScrollArea } from '../../components/common/ScrollArea';
@@ -13,7 +14,7 @@ import { MinutesInput } from '../../components/forms/MinutesInput';
 import { EmoticonPicker } from '../../components/result/EmoticonPicker';
 import { ResultPreview } from '../../components/result/ResultPreview';
 import { useResultForm } from '../../components/result/useResultForm';
-import { MessagePreview } from '../../components/sharing/MessagePreview';
+import { MessagePlaceholder, MessagePreview } from '../../components/sharing/MessagePreview';
 import { MAX_RUN_SEC } from '../../constants/limits';
 import { useOpenFormRegistration } from '../../context/OpenFormsContext';
 import { formatSessionName } from '../../domain/session';
@@ -65,6 +66,13 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
     closeSheet();
   }
 
+  const targetChip = (
+    <Chip
+      label={t('timer.target', { minutes: session.targetMin })}
+      isSelected={draft.actualSec === session.targetMin * 60}
+      onPress={() => minutesInput.onChange(String(session.targetMin))}
+    />
+  );
   const subtitle = joinWithDot([draft.subjectName, draft.label, formatTimeProgress(t, draft)]);
   return (
     <BottomSheet
@@ -74,15 +82,14 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
     >
       <WriteErrorNote />
       <ScrollArea contentContainerStyle={styles.content}>
-        {isCorrecting && <MinutesInput {...minutesInput} />}
+        {isCorrecting && <MinutesInput {...minutesInput} suggestions={targetChip} />}
         <EmoticonPicker value={draft.emoticon} onChange={setEmoticon} />
         <ResultPreview draft={draft} />
-        <MessagePreview
-          message={
-            draft.rated ? formatSessionShareText(t, draft, today) : t('assessment.chooseHint')
-          }
-          isPlaceholder={!draft.rated}
-        />
+        {draft.rated ? (
+          <MessagePreview message={formatSessionShareText(t, draft, today)} />
+        ) : (
+          <MessagePlaceholder hint={t('assessment.chooseHint')} />
+        )}
       </ScrollArea>
       <Footer>
         {shareError !== null && <InlineNote message={shareError} />}
@@ -117,7 +124,7 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
             onPress={() => saveResultThen(() => shareSession(draft))}
           />
           <Button
-            label={t('actions.save')}
+            label={t(isSaved ? 'actions.done' : 'actions.save')}
             isDisabled={isIncomplete}
             onPress={() => saveResultThen(() => closeSheetThen(onSaved))}
           />

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { findSession } from '../../domain/dayRecords';
 import { useSheetState } from '../../hooks/useSheetState';
 import { useAppSelector } from '../../store/hooks';
+import { selectToday } from '../../store/selectors';
 import type { StackScreenProps } from '../../types/navigation';
 import { ResultView } from './ResultView';
 import { RunView } from './RunView';
@@ -9,6 +10,7 @@ import { TimerSheet, type TimerSheetName } from './TimerSheet';
 
 /** Shows a session's timer, or its result once it is done. */
 export function TimerScreen({ navigation, route }: StackScreenProps<'Timer'>): ReactElement | null {
+  const today = useAppSelector(selectToday);
   const session = useAppSelector((state) => findSession(state.study, route.params));
   const [sheetName, setSheetName] = useSheetState<TimerSheetName>(
     route.params.hasRunConflict ? 'runConflict' : null,
@@ -16,6 +18,11 @@ export function TimerScreen({ navigation, route }: StackScreenProps<'Timer'>): R
 
   function goBack(): void {
     navigation.goBack();
+  }
+
+  /** Today does not list a done session of another date, so that result stays on screen. */
+  function finishAssessment(): void {
+    if (route.params.date === today) goBack();
   }
 
   // Clearing the record of a projected session removes the session.
@@ -35,7 +42,7 @@ export function TimerScreen({ navigation, route }: StackScreenProps<'Timer'>): R
         <TimerSheet
           name={sheetName}
           session={session}
-          onAssessed={goBack}
+          onAssessed={finishAssessment}
           onClose={() => setSheetName(null)}
         />
       )}

@@ -1,13 +1,12 @@
 import { Fragment, type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/common/EmptyState';
 import { ScrollArea } from '../../components/common/ScrollArea';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { SortableList } from '../../components/common/SortableList';
 import type { SortHandleProps } from '../../components/common/SortableRow';
 import { DaySummaryCard } from '../../components/session/DaySummaryCard';
 import { SessionRow } from '../../components/session/SessionRow';
-import { StampIllustration } from '../../components/stamps/StampIllustration';
+import { TodayListFooter } from '../../components/session/TodayListFooter';
 import { summarizeDay } from '../../domain/statistics';
 import { formatDate } from '../../i18n/formatters';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -15,6 +14,7 @@ import { selectOpenRunsOfOtherDates, selectStreaks } from '../../store/selectors
 import { sessionsReordered } from '../../store/studySlice';
 import type { Session } from '../../types/entities';
 import type { DateKey } from '../../utils/dates';
+import { TodayEmptyState } from './TodayEmptyState';
 
 interface TodayListProps {
   today: DateKey;
@@ -23,6 +23,7 @@ interface TodayListProps {
   onOpen: (session: Session) => void;
   onStart: (session: Session) => void;
   onShare: (session: Session) => void;
+  onEditDay: () => void;
 }
 
 export function TodayList({
@@ -32,6 +33,7 @@ export function TodayList({
   onOpen,
   onStart,
   onShare,
+  onEditDay,
 }: TodayListProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -65,28 +67,21 @@ export function TodayList({
     return (
       <ScrollArea>
         {openRunSections}
-        <EmptyState
-          illustration={<StampIllustration />}
-          title={t('today.emptyTitle')}
-          body={t(streaks.best === 0 ? 'today.emptyBody' : 'today.emptyBodyWithHistory')}
-        >
-          {emptyActions}
-        </EmptyState>
+        <TodayEmptyState>{emptyActions}</TodayEmptyState>
       </ScrollArea>
     );
   }
 
+  const summary = summarizeDay(today, sessions);
   return (
     <SortableList
       items={sessions}
       renderItem={renderSession}
       onReorder={(orderedIds) => dispatch(sessionsReordered({ date: today, orderedIds }))}
+      footer={<TodayListFooter summary={summary} onEditDay={onEditDay} />}
       header={
         <>
-          <DaySummaryCard
-            todaySummary={summarizeDay(today, sessions)}
-            streakDayCount={streaks.current}
-          />
+          <DaySummaryCard todaySummary={summary} streakDayCount={streaks.current} />
           {openRunSections}
           <SectionHeader
             title={t('today.sessions')}

@@ -14,7 +14,8 @@ import { selectActiveRun, selectToday, selectUnskippedSessions } from '../../sto
 import { timerStarted } from '../../store/studySlice';
 import type { Session } from '../../types/entities';
 import type { TabScreenProps } from '../../types/navigation';
-import { getWeekday } from '../../utils/dates';
+import { type DateKey, getWeekday } from '../../utils/dates';
+import { DaySheet } from '../day/DaySheet';
 import { AddSessionSheet, type AddSessionStep } from '../shared/AddSessionSheet';
 import { ScreenLayout } from '../shared/ScreenLayout';
 import { TodayList } from './TodayList';
@@ -27,6 +28,7 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
   const hasActiveRun = useAppSelector((state) => selectActiveRun(state) !== undefined);
   const { shareSession, shareDay, shareError } = useShare();
   const [addStep, setAddStep] = useSheetState<AddSessionStep>();
+  const [editedDate, setEditedDate] = useSheetState<DateKey>();
 
   function openTemplateForm(): void {
     navigation.navigate('TemplateForm', { weekday: getWeekday(today) });
@@ -77,7 +79,9 @@ export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactEleme
         onOpen={openSession}
         onStart={startSession}
         onShare={shareSession}
+        onEditDay={() => setEditedDate(today)}
       />
+      {editedDate !== null && <DaySheet date={editedDate} onClose={() => setEditedDate(null)} />}
       {addStep !== null && (
         <AddSessionSheet
           today={today}

@@ -10,17 +10,11 @@ import { DaySessionRow, type SessionAction } from '../../components/day/DaySessi
 import { ProjectedSessions, SkippedSessions } from '../../components/day/UncountedSessions';
 import { PendingStamp } from '../../components/stamps/Stamp';
 import { getDay } from '../../domain/dayRecords';
-import { hasRecordedTime } from '../../domain/session';
 import { useShare } from '../../hooks/useShare';
 import { formatDate } from '../../i18n/formatters';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProjectedSessions } from '../../store/selectors';
-import {
-  sessionDeleted,
-  sessionSkipped,
-  sessionsReordered,
-  sessionUnskipped,
-} from '../../store/studySlice';
+import { sessionSkipped, sessionsReordered, sessionUnskipped } from '../../store/studySlice';
 import type { Session } from '../../types/entities';
 import type { DateKey } from '../../utils/dates';
 import type { DayStep } from './DayStep';
@@ -49,7 +43,6 @@ export function DaySessionList({
   function runAction(action: SessionAction, session: Session): void {
     setExpandedId(null);
     if (action === 'skip') dispatch(sessionSkipped(session));
-    else if (action === 'delete' && !hasRecordedTime(session)) dispatch(sessionDeleted(session));
     else onOpenStep({ name: action, session });
   }
 

@@ -5,7 +5,7 @@ import { ConfirmPanel } from '../../components/common/ConfirmPanel';
 import { SheetHeader } from '../../components/common/SheetHeader';
 import { SessionForm } from '../../components/forms/SessionForm';
 import type { DiscardGuard } from '../../components/forms/useDiscardGuard';
-import { formatSessionName } from '../../domain/session';
+import { formatSessionName, hasRecordedTime } from '../../domain/session';
 import { useSubjectSuggestions } from '../../hooks/useSubjectSuggestions';
 import { formatDate } from '../../i18n/formatters';
 import { useAppDispatch } from '../../store/hooks';
@@ -93,7 +93,7 @@ export function DayStepContent({ step, date, guard, onDone }: DayStepContentProp
       return (
         <ConfirmPanel
           title={t('day.deleteTitle')}
-          body={t('day.deleteBody', { name })}
+          body={t(hasRecordedTime(session) ? 'day.deleteRecordedBody' : 'day.deleteBody', { name })}
           choices={[
             { label: t('actions.delete'), onPress: () => finishStep(sessionDeleted(session)) },
           ]}
