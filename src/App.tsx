@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
@@ -18,12 +18,16 @@ import { darkTheme, lightTheme, ThemeContext } from './theme/theme';
 import { fontAssets } from './theme/typography';
 import type { Services } from './types/services';
 
+const FONTS = { ...fontAssets, ...Ionicons.font };
+
 void SplashScreen.preventAutoHideAsync();
+// Starts here to overlap with module evaluation. useFonts reports the outcome.
+void Promise.allSettled([loadAsync(FONTS)]);
 
 export function App({ services }: { services: Services }): ReactElement {
   useDeviceLanguage();
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  const [areFontsLoaded, fontError] = useFonts({ ...fontAssets, ...Ionicons.font });
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
   const { loadState, retryLoad } = useStoreLoader(services);
   // After a font error the app starts with the system font.
   const isReady = (areFontsLoaded || fontError !== null) && loadState.status !== 'loading';
