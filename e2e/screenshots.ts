@@ -8,12 +8,11 @@ for (const variant of VARIANTS) {
   test.describe(variant.name, () => {
     test.use({ ...variant.context, deviceScaleFactor: 2 });
 
-    for (const [index, screenState] of SCREEN_STATES.entries()) {
+    for (const screenState of SCREEN_STATES) {
       test(screenState.name, async ({ page }) => {
         await openScreenState(page, screenState, variant);
         await page.waitForTimeout(PRESS_FEEDBACK_MS);
-        const fileName = `${String(index + 1).padStart(2, '0')}-${screenState.name}.png`;
-        await page.screenshot({ path: `screenshots/${variant.name}/${fileName}` });
+        await page.screenshot({ path: `screenshots/${variant.name}/${screenState.name}.png` });
       });
     }
   });

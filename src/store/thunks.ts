@@ -14,6 +14,8 @@ import { permissionRequestSettled } from './runtimeSlice';
 import { alertSwitchChanged } from './settingsSlice';
 import { clockSynced, stateReplaced } from './sharedActions';
 
+const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;
+
 /** Writes every unsaved change. Resolves to true if storage then holds the current state. */
 export function flushState(): AppThunk<boolean> {
   return async (_dispatch, getState, { flushWrites }) => {
@@ -52,8 +54,10 @@ export function pickBackup(): AppThunk<BackupParseResult | null> {
   return async (_dispatch, _getState, { services }) => {
     const file = await services.backupFiles.pickFile();
     if (file === null) return null;
-    if (file.sizeBytes > MAX_BACKUP_MB * 1024 * 1024) return { error: { code: 'tooLarge' } };
-    return parseBackup(await file.readText());
+    if (file.sizeBytes > MAX_BACKUP_BYTES) return { error: { code: 'tooLarge' } };
+    // Some Android document providers report no size.
+    const text = await file.readText();
+    return text.length > MAX_BACKUP_BYTES ? { error: { code: 'tooLarge' } } : parseBackup(text);
   };
 }
 

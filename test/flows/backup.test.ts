@@ -93,6 +93,13 @@ test('a file over 50 MB is refused before it is read', async () => {
   expect(readText).not.toHaveBeenCalled();
 });
 
+test('a file over 50 MB that reports no size is refused', async () => {
+  const readText = async () => ' '.repeat(50 * 1024 * 1024 + 1);
+  services.backupFiles.pickFile.mockResolvedValue({ sizeBytes: 0, readText });
+  await pressButton('Restore from backup');
+  expect(screen.getByRole('alert')).toHaveTextContent(/^This file is over 50 MB/);
+});
+
 describe('reset', () => {
   test('ignores a double tap on the first confirmation', async () => {
     await pressButton('Reset all data');

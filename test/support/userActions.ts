@@ -18,7 +18,7 @@ async function runInteraction(interact) {
   jest.setSystemTime(now);
 }
 
-export function pressElement(element) {
+function pressElement(element) {
   return runInteraction(() => user.press(element));
 }
 

@@ -40,7 +40,7 @@ export function SheetForm({
       </ScrollArea>
       {isConfirming ? (
         <Footer>
-          <InlineNote message={t('form.discardTitle')} />
+          <InlineNote tone="info" message={t('form.discardTitle')} />
           <ButtonRow>
             <Button label={t('form.discardDismiss')} variant="inset" onPress={keepEditing} />
             <Button label={t('form.discardConfirm')} variant="danger" onPress={discardChanges} />

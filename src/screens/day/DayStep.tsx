@@ -5,6 +5,7 @@ import { ConfirmPanel } from '../../components/common/ConfirmPanel';
 import { SheetHeader } from '../../components/common/SheetHeader';
 import { SessionForm } from '../../components/forms/SessionForm';
 import type { DiscardGuard } from '../../components/forms/useDiscardGuard';
+import { buildClearRecordQuestion } from '../../components/result/buildClearRecordQuestion';
 import { formatSessionName, hasRecordedTime } from '../../domain/session';
 import { useSubjectSuggestions } from '../../hooks/useSubjectSuggestions';
 import { formatDate } from '../../i18n/formatters';
@@ -81,11 +82,7 @@ export function DayStepContent({ step, date, guard, onDone }: DayStepContentProp
     case 'clear':
       return (
         <ConfirmPanel
-          title={t('result.clearTitle')}
-          body={t('result.clearBody', { name })}
-          choices={[
-            { label: t('result.clear'), onPress: () => finishStep(recordedTimeCleared(session)) },
-          ]}
+          {...buildClearRecordQuestion(t, session, () => finishStep(recordedTimeCleared(session)))}
           onCancel={onDone}
         />
       );

@@ -71,6 +71,7 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
       label={t('timer.target', { minutes: session.targetMin })}
       isSelected={draft.actualSec === session.targetMin * 60}
       onPress={() => minutesInput.onChange(String(session.targetMin))}
+      style={styles.targetChip}
     />
   );
   const subtitle = joinWithDot([draft.subjectName, draft.label, formatTimeProgress(t, draft)]);
@@ -134,4 +135,7 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingBottom: 0 },
+  targetChip: { alignSelf: 'center', paddingHorizontal: spacing.lg },
+});

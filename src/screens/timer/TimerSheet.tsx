@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/common/ConfirmSheet';
+import { buildClearRecordQuestion } from '../../components/result/buildClearRecordQuestion';
 import { formatSessionName } from '../../domain/session';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveRun } from '../../store/selectors';
@@ -54,9 +55,7 @@ export function TimerSheet({
     case 'clearRecord':
       return (
         <ConfirmSheet
-          title={t('result.clearTitle')}
-          body={t('result.clearBody', { name: formatSessionName(session) })}
-          choices={[{ label: t('result.clear'), onPress: clearRecordedTime }]}
+          {...buildClearRecordQuestion(t, session, clearRecordedTime)}
           onClose={onClose}
         />
       );
