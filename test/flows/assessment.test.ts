@@ -81,8 +81,11 @@ describe('the self-assessment', () => {
       await pressButton('Share Math (Lecture 1)');
     });
 
-    test('has sent the previewed message and is still open', () => {
+    test('has sent the previewed message', () => {
       expect(listSharedTexts(services)).toEqual(['✅ Math (Lecture 1) Completed / 😄 87%']);
+    });
+
+    test('is still open', () => {
       expect(screen.getByText('Saved to your diary')).toBeOnTheScreen();
     });
 

@@ -108,12 +108,23 @@ describe('reset', () => {
     expect((await readStoredState(services)).study.templates).toHaveLength(1);
   });
 
-  test('removes every row, exported file and alert', async () => {
-    await toggleSwitch('All alerts');
-    await confirmReset();
-    expect(services.storage.rows.size).toBe(0);
-    expect(services.backupFiles.deleteExportedFiles).toHaveBeenCalledTimes(1);
-    expect(services.alertScheduler.alerts).toEqual([]);
+  describe('with alerts on', () => {
+    beforeEach(async () => {
+      await toggleSwitch('All alerts');
+      await confirmReset();
+    });
+
+    test('removes every row', () => {
+      expect(services.storage.rows.size).toBe(0);
+    });
+
+    test('deletes the exported files', () => {
+      expect(services.backupFiles.deleteExportedFiles).toHaveBeenCalledTimes(1);
+    });
+
+    test('cancels every alert', () => {
+      expect(services.alertScheduler.alerts).toEqual([]);
+    });
   });
 
   test('is not undone by the next change', async () => {

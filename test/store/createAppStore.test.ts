@@ -1,11 +1,17 @@
 import { createHistoryFixture, SIX_YEARS_IN_DAYS } from '../../dev/fixtures/createHistoryFixture';
 import { writeFixture } from '../../dev/fixtures/writeFixture';
-import { buildTemplate, NOW } from '../../test/support/builders';
-import { createFakeServices } from '../../test/support/createFakeServices';
-import { createAppStore } from './createAppStore';
-import { readSnapshot } from './persistence/readSnapshot';
-import { templateSaved } from './studySlice';
-import { changeAlertSwitch, exportBackup, pickBackup, resetAllData, restoreBackup } from './thunks';
+import { createAppStore } from '../../src/store/createAppStore';
+import { readSnapshot } from '../../src/store/persistence/readSnapshot';
+import { templateSaved } from '../../src/store/studySlice';
+import {
+  changeAlertSwitch,
+  exportBackup,
+  pickBackup,
+  resetAllData,
+  restoreBackup,
+} from '../../src/store/thunks';
+import { buildTemplate, NOW } from '../support/builders';
+import { createFakeServices } from '../support/createFakeServices';
 
 let services;
 beforeEach(() => {

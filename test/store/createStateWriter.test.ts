@@ -1,18 +1,15 @@
 import fc from 'fast-check';
-import { createFakeStorage } from '../../../dev/fakes/createFakeStorage';
-import {
-  createHistoryFixture,
-  SIX_YEARS_IN_DAYS,
-} from '../../../dev/fixtures/createHistoryFixture';
-import { writeFixture } from '../../../dev/fixtures/writeFixture';
-import backupV1 from '../../../test/fixtures/backup-v1.json';
-import rowsV1 from '../../../test/fixtures/storage-v1.json';
-import { NOW } from '../../../test/support/builders';
-import { StateDriver } from '../../../test/support/StateDriver';
-import { convertBackupToState } from '../../domain/backup';
-import { INITIAL_STATE } from '../../domain/initialState';
-import { createStateWriter } from './createStateWriter';
-import { readSnapshot } from './readSnapshot';
+import { createFakeStorage } from '../../dev/fakes/createFakeStorage';
+import { createHistoryFixture, SIX_YEARS_IN_DAYS } from '../../dev/fixtures/createHistoryFixture';
+import { writeFixture } from '../../dev/fixtures/writeFixture';
+import { convertBackupToState } from '../../src/domain/backup';
+import { INITIAL_STATE } from '../../src/domain/initialState';
+import { createStateWriter } from '../../src/store/persistence/createStateWriter';
+import { readSnapshot } from '../../src/store/persistence/readSnapshot';
+import backupV1 from '../fixtures/backup-v1.json';
+import rowsV1 from '../fixtures/storage-v1.json';
+import { NOW } from '../support/builders';
+import { StateDriver } from '../support/StateDriver';
 
 const states = fc
   .array(
