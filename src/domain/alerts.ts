@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import sortBy from 'lodash/sortBy';
-import { LOOKAHEAD_DAYS } from '../constants/limits';
 import type { Settings } from '../types/entities';
 import type { AlertRequest } from '../types/services';
 import type { PersistedState } from '../types/state';
-import { addDays, listDates, toDateKey, toTimestamp } from '../utils/dates';
+import { addDays, toDateKey, toTimestamp } from '../utils/dates';
 import { getDay } from './dayRecords';
 import { formatSessionName } from './session';
+import { listLookaheadDates } from './sessionGeneration';
 
 /** iOS keeps 64 pending notifications. One is reserved for the free-time alert. */
 const MAX_START_ALERT_COUNT = 63;
@@ -23,8 +23,7 @@ export function setAlertSwitch(settings: Settings, name: AlertSwitch, isOn: bool
 }
 
 function planStartAlerts(t: TFunction, state: AlertState, now: number): AlertRequest[] {
-  const today = toDateKey(now);
-  const dates = listDates(today, addDays(today, LOOKAHEAD_DAYS));
+  const dates = listLookaheadDates(toDateKey(now));
   const alerts: AlertRequest[] = [];
   for (const session of dates.flatMap((date) => getDay(state.study, date).sessions)) {
     if (session.status !== 'pending' || session.startTime === null) continue;

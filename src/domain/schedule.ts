@@ -1,19 +1,13 @@
-import { LOOKAHEAD_DAYS, MAX_SESSIONS_PER_DAY } from '../constants/limits';
+import { MAX_SESSIONS_PER_DAY } from '../constants/limits';
 import type { Session, Template } from '../types/entities';
 import type { StudyState, TemplateDetails } from '../types/state';
-import {
-  addDays,
-  type DateKey,
-  listDates,
-  toDateKey,
-  type Weekday,
-  WEEKDAYS,
-} from '../utils/dates';
+import { type DateKey, toDateKey, type Weekday, WEEKDAYS } from '../utils/dates';
 import { getDay, isDayFull, listStoredDatesFrom } from './dayRecords';
 import {
   findTemplateSession,
   generateDueSessions,
   isScheduledOn,
+  listLookaheadDates,
   listWeekdayTemplates,
 } from './sessionGeneration';
 import { findOrAddSubject, getSubjectName, removeSubjectIfUnused } from './subjects';
@@ -51,7 +45,7 @@ function omitTemplate(study: StudyState, templateId: string): StudyState {
   return { ...study, templates: study.templates.filter(({ id }) => id !== templateId) };
 }
 
-export function findTemplate(study: StudyState, templateId: string): Template | undefined {
+export function findTemplate(study: StudyState, templateId: string | null): Template | undefined {
   return study.templates.find(({ id }) => id === templateId);
 }
 
@@ -122,7 +116,7 @@ export function listUpcomingSessions(
   templateId: string,
   today: DateKey,
 ): Session[] {
-  return listDates(today, addDays(today, LOOKAHEAD_DAYS))
+  return listLookaheadDates(today)
     .flatMap((date) => findTemplateSession(getDay(study, date), templateId) ?? [])
     .filter((session) => session.status === 'pending');
 }

@@ -75,6 +75,11 @@ function generateDate(study: StudyState, date: DateKey): StudyState {
   return updateDay(study, date, (day) => sessions.reduce(appendSession, day));
 }
 
+/** Returns the dates from `today` to today + LOOKAHEAD_DAYS. */
+export function listLookaheadDates(today: DateKey): DateKey[] {
+  return listDates(today, addDays(today, LOOKAHEAD_DAYS));
+}
+
 /** Generates the sessions of every date after `generatedThrough`, up to today + LOOKAHEAD_DAYS. */
 export function generateDueSessions(study: StudyState, today: DateKey): StudyState {
   const firstDate = study.generatedThrough === null ? today : addDays(study.generatedThrough, 1);

@@ -8,6 +8,7 @@ import {
   updateDay,
   updateSession,
 } from './dayRecords';
+import { findTemplate } from './schedule';
 import { completeSession, hasRecordedTime, resetSession } from './session';
 import { isScheduledOn, listProjectedSessions, precedesTemplate } from './sessionGeneration';
 import { syncTemplateSessions } from './templateSync';
@@ -42,7 +43,7 @@ export function clearRecordedTime(study: StudyState, edit: SessionEdit): StudySt
   if (!session || !hasRecordedTime(session)) return study;
 
   const today = toDateKey(edit.now);
-  const template = study.templates.find(({ id }) => id === session.templateId);
+  const template = findTemplate(study, session.templateId);
   if (template && precedesTemplate(edit.date, template)) return omitSession(study, edit);
   const cleared = updateSession(study, edit, resetSession);
   return template && isScheduledOn(template, edit.date)

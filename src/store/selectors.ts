@@ -1,8 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { LOOKAHEAD_DAYS } from '../constants/limits';
 import { buildCalendarWeeks } from '../domain/calendar';
 import { getDay, listUnskippedSessions } from '../domain/dayRecords';
-import { listProjectedSessions } from '../domain/sessionGeneration';
+import { listLookaheadDates, listProjectedSessions } from '../domain/sessionGeneration';
 import {
   computeCumulativeStatistics,
   computeMonthStatistics,
@@ -13,7 +12,7 @@ import {
 import { isTimerActive } from '../domain/timer';
 import type { RunningSession, Session } from '../types/entities';
 import type { MonthPartition, StudyState } from '../types/state';
-import { addDays, type DateKey, getMonthKey, listDates, type MonthKey } from '../utils/dates';
+import { type DateKey, getMonthKey, type MonthKey } from '../utils/dates';
 import { listOpenRuns } from './openRuns';
 import type { RootState } from './rootReducer';
 
@@ -40,8 +39,8 @@ export const selectProjectedSessions = createSelector(
 
 /** Returns the first date after today that has an unskipped session, within LOOKAHEAD_DAYS. */
 export const selectNextSessionDate = createSelector([selectStudy, selectToday], (study, today) =>
-  listDates(addDays(today, 1), addDays(today, LOOKAHEAD_DAYS)).find(
-    (date) => listUnskippedSessions(getDay(study, date)).length > 0,
+  listLookaheadDates(today).find(
+    (date) => date > today && listUnskippedSessions(getDay(study, date)).length > 0,
   ),
 );
 

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { type ReactElement, type Ref, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import type { IntegerRange } from '../../constants/limits';
@@ -10,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Field, type FieldProps } from './Field';
 import { useInputStyles } from './inputStyles';
+import { useInputFocus } from './useInputFocus';
 
 const STEP_MINUTES = 5;
 
@@ -29,7 +30,7 @@ export function MinutesInput({
 }: MinutesInputProps): ReactElement {
   const { t } = useTranslation();
   const inputStyles = useInputStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const { focusHandlers, borderStyle } = useInputFocus(fieldProps.error);
   const stepCount = (parseMinutes(value) || 0) / STEP_MINUTES;
 
   function setStepCount(count: number): void {
@@ -38,15 +39,7 @@ export function MinutesInput({
 
   return (
     <Field {...fieldProps}>
-      <View
-        style={[
-          inputStyles.box,
-          inputStyles.row,
-          styles.box,
-          isFocused && inputStyles.focused,
-          fieldProps.error !== undefined && inputStyles.invalid,
-        ]}
-      >
+      <View style={[inputStyles.box, inputStyles.row, styles.box, borderStyle]}>
         <IconButton
           icon="remove"
           accessibilityLabel={t('form.decrease', { minutes: STEP_MINUTES })}
@@ -57,8 +50,7 @@ export function MinutesInput({
           aria-label={fieldProps.label}
           value={value}
           onChangeText={onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          {...focusHandlers}
           inputMode="numeric"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           selectTextOnFocus

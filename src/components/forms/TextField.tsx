@@ -1,10 +1,11 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../theme/theme';
 import { spacing } from '../../theme/tokens';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { Field, type FieldProps } from './Field';
 import { useInputStyles } from './inputStyles';
+import { useInputFocus } from './useInputFocus';
 
 interface TextFieldProps extends FieldProps {
   ref?: Ref<TextInput>;
@@ -23,7 +24,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const inputStyles = useInputStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const { focusHandlers, borderStyle } = useInputFocus(fieldProps.error);
   return (
     <Field {...fieldProps}>
       <TextInput
@@ -31,19 +32,12 @@ export function TextField({
         aria-label={fieldProps.label}
         value={value}
         onChangeText={onChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        {...focusHandlers}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         returnKeyType="done"
-        style={[
-          inputStyles.box,
-          inputStyles.text,
-          styles.input,
-          isFocused && inputStyles.focused,
-          fieldProps.error !== undefined && inputStyles.invalid,
-        ]}
+        style={[inputStyles.box, inputStyles.text, styles.input, borderStyle]}
       />
     </Field>
   );

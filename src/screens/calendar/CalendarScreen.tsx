@@ -14,8 +14,8 @@ import { selectCalendarWeeks, selectMonthStatistics, selectToday } from '../../s
 import { dateOpened } from '../../store/studySlice';
 import { spacing } from '../../theme/tokens';
 import { type DateKey, getMonthKey, getWeekday, type MonthKey } from '../../utils/dates';
+import { ScreenLayout } from '../common/ScreenLayout';
 import { DaySheet } from '../day/DaySheet';
-import { ScreenLayout } from '../shared/ScreenLayout';
 
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { summarizeDay } from '../../domain/statistics';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday, selectUnskippedSessions } from '../../store/selectors';
 import type { DateKey } from '../../utils/dates';
-import { WriteErrorNote } from '../shared/WriteErrorNote';
+import { WriteErrorNote } from '../common/WriteErrorNote';
 import { DaySessionList } from './DaySessionList';
 import { type DayStep, DayStepContent, DayStepHeader } from './DayStep';
 

@@ -14,8 +14,8 @@ import { recordedTimeCleared, sessionDeleted, sessionEdited } from '../../store/
 import type { Session } from '../../types/entities';
 import type { DateKey } from '../../utils/dates';
 import { joinWithDot } from '../../utils/text';
-import { AddSessionForm } from '../shared/AddSessionForm';
-import { RecordSessionForm, RecordSessionHeader } from '../shared/RecordSessionForm';
+import { AddSessionForm } from '../common/AddSessionForm';
+import { RecordSessionForm, RecordSessionHeader } from '../common/RecordSessionForm';
 
 export type DayStep =
   { name: 'add' } | { name: 'edit' | 'record' | 'clear' | 'delete'; session: Session };

@@ -18,7 +18,7 @@ import { settingsChanged } from '../../store/settingsSlice';
 import { HUES } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import type { TabScreenProps } from '../../types/navigation';
-import { ScreenLayout } from '../shared/ScreenLayout';
+import { ScreenLayout } from '../common/ScreenLayout';
 
 export function MyPageScreen({ navigation }: TabScreenProps<'MyPage'>): ReactElement {
   const { t } = useTranslation();

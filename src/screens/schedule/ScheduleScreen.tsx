@@ -20,7 +20,7 @@ import type { Template } from '../../types/entities';
 import type { TabScreenProps } from '../../types/navigation';
 import { getWeekday, type Weekday } from '../../utils/dates';
 import { joinWithDot } from '../../utils/text';
-import { ScreenLayout } from '../shared/ScreenLayout';
+import { ScreenLayout } from '../common/ScreenLayout';
 
 export function ScheduleScreen({ navigation }: TabScreenProps<'Schedule'>): ReactElement {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { useSheetState } from '../../hooks/useSheetState';
 import { useSubjectSuggestions } from '../../hooks/useSubjectSuggestions';
 import { spacing } from '../../theme/tokens';
 import type { StackScreenProps } from '../../types/navigation';
-import { ScreenLayout } from '../shared/ScreenLayout';
+import { ScreenLayout } from '../common/ScreenLayout';
 import { DeleteTemplateSheet } from './DeleteTemplateSheet';
 import { useTemplateForm } from './useTemplateForm';
 

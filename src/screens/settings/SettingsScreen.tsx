@@ -14,7 +14,7 @@ import { settingsChanged } from '../../store/settingsSlice';
 import { HUES } from '../../theme/colors';
 import { spacing } from '../../theme/tokens';
 import type { StackScreenProps } from '../../types/navigation';
-import { ScreenLayout } from '../shared/ScreenLayout';
+import { ScreenLayout } from '../common/ScreenLayout';
 import { AlertSettings } from './AlertSettings';
 import { DataSettings } from './DataSettings';
 

@@ -23,8 +23,8 @@ import type { Session } from '../../types/entities';
 import type { TabScreenProps } from '../../types/navigation';
 import { getMonthKey, getWeekday } from '../../utils/dates';
 import { joinWithDot } from '../../utils/text';
-import { AddSessionSheet, type AddSessionStep } from '../shared/AddSessionSheet';
-import { ScreenLayout } from '../shared/ScreenLayout';
+import { AddSessionSheet, type AddSessionStep } from '../common/AddSessionSheet';
+import { ScreenLayout } from '../common/ScreenLayout';
 import { TodayStamps } from './TodayStamps';
 
 const PERIODS = ['today', 'month'] as const;

@@ -15,9 +15,9 @@ import { EmoticonPicker } from '../../components/result/EmoticonPicker';
 import { ResultPreview } from '../../components/result/ResultPreview';
 import { useResultForm } from '../../components/result/useResultForm';
 import { MessagePlaceholder, MessagePreview } from '../../components/sharing/MessagePreview';
+import { ShareSessionButton } from '../../components/sharing/ShareSessionButton';
 import { MAX_RUN_SEC } from '../../constants/limits';
 import { useOpenFormRegistration } from '../../context/OpenFormsContext';
-import { formatSessionName } from '../../domain/session';
 import { formatSessionShareText } from '../../domain/shareText';
 import { computeElapsedSec } from '../../domain/timer';
 import { useShare } from '../../hooks/useShare';
@@ -28,7 +28,7 @@ import { resultSaved, timerStarted } from '../../store/studySlice';
 import { spacing } from '../../theme/tokens';
 import type { Session } from '../../types/entities';
 import { joinWithDot } from '../../utils/text';
-import { WriteErrorNote } from '../shared/WriteErrorNote';
+import { WriteErrorNote } from '../common/WriteErrorNote';
 
 interface AssessmentSheetProps {
   /** A paused run. It becomes done while the sheet is open if the student shares it. */
@@ -116,10 +116,8 @@ export function AssessmentSheet({ session, onSaved, onClose }: AssessmentSheetPr
           </ButtonRow>
         )}
         <ButtonRow>
-          <Button
-            label={t('actions.share')}
-            accessibilityLabel={t('sharing.named', { name: formatSessionName(session) })}
-            icon="share-social-outline"
+          <ShareSessionButton
+            session={session}
             variant="secondary"
             isDisabled={isIncomplete}
             onPress={() => saveResultThen(() => shareSession(draft))}

@@ -3,7 +3,7 @@ import { BottomSheet } from '../../components/common/BottomSheet';
 import { useSheetExit } from '../../components/common/useSheetExit';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import type { Session } from '../../types/entities';
-import { RecordSessionForm, RecordSessionHeader } from '../shared/RecordSessionForm';
+import { RecordSessionForm, RecordSessionHeader } from '../common/RecordSessionForm';
 
 interface RecordSheetProps {
   session: Session;

@@ -11,9 +11,9 @@ import { ScrollArea } from '../../components/common/ScrollArea';
 import { ScoreBreakdown } from '../../components/result/ScoreBreakdown';
 import { describeSession, formatStatus } from '../../components/session/sessionLabels';
 import { MessagePreview } from '../../components/sharing/MessagePreview';
+import { ShareSessionButton } from '../../components/sharing/ShareSessionButton';
 import { SessionStamp } from '../../components/stamps/SessionStamp';
 import { SessionHeading } from '../../components/timer/SessionHeading';
-import { formatSessionName } from '../../domain/session';
 import { formatSessionShareText } from '../../domain/shareText';
 import { useShare } from '../../hooks/useShare';
 import { formatDate, formatTimeProgress } from '../../i18n/formatters';
@@ -23,7 +23,7 @@ import { spacing } from '../../theme/tokens';
 import type { DoneSession } from '../../types/entities';
 import { getWeekday } from '../../utils/dates';
 import { joinWithDot } from '../../utils/text';
-import { ScreenLayout } from '../shared/ScreenLayout';
+import { ScreenLayout } from '../common/ScreenLayout';
 import type { TimerSheetName } from './TimerSheet';
 
 const STAMP_SIZE = 168;
@@ -48,10 +48,9 @@ export function ResultView({ session, onOpenSheet, onBack }: ResultViewProps): R
           variant="secondary"
           onPress={() => onOpenSheet('record')}
         />
-        <Button
-          label={t('actions.share')}
-          accessibilityLabel={t('sharing.named', { name: formatSessionName(session) })}
-          icon="share-social-outline"
+        <ShareSessionButton
+          session={session}
+          variant="primary"
           onPress={() => shareSession(session)}
         />
       </ButtonRow>

@@ -13,7 +13,7 @@ import { selectActiveRun, selectToday } from '../../store/selectors';
 import { timerPaused, timerStarted } from '../../store/studySlice';
 import { spacing } from '../../theme/tokens';
 import type { Session } from '../../types/entities';
-import { ScreenLayout } from '../shared/ScreenLayout';
+import { ScreenLayout } from '../common/ScreenLayout';
 import type { TimerSheetName } from './TimerSheet';
 
 interface RunViewProps {

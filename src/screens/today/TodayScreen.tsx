@@ -15,9 +15,9 @@ import { timerStarted } from '../../store/studySlice';
 import type { Session } from '../../types/entities';
 import type { TabScreenProps } from '../../types/navigation';
 import { type DateKey, getWeekday } from '../../utils/dates';
+import { AddSessionSheet, type AddSessionStep } from '../common/AddSessionSheet';
+import { ScreenLayout } from '../common/ScreenLayout';
 import { DaySheet } from '../day/DaySheet';
-import { AddSessionSheet, type AddSessionStep } from '../shared/AddSessionSheet';
-import { ScreenLayout } from '../shared/ScreenLayout';
 import { TodayList } from './TodayList';
 
 export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactElement {
